@@ -1,0 +1,22 @@
+import {getTradeNameKey} from '../trades';
+
+/** Returns a function from a trade name to the first of `trades` with that name. */
+export const createTradeLookup = trades => {
+  const tradesByName = new Map();
+  for (const trade of trades) {
+    const nameKey = getTradeNameKey(trade.name);
+    if (!tradesByName.has(nameKey)) {
+      tradesByName.set(nameKey, trade);
+    }
+  }
+  return name => tradesByName.get(getTradeNameKey(name));
+};
+
+/** Replaces the trade ids that are keys of `canonicalIds`, and removes duplicates. */
+export const remapTradeIds = (tradies, canonicalIds) =>
+  tradies.map(tradie => ({
+    ...tradie,
+    tradeIds: [
+      ...new Set(tradie.tradeIds.map(id => canonicalIds.get(id) ?? id)),
+    ],
+  }));
