@@ -1,0 +1,9 @@
+export const createFakeHaptics = () => {
+  const fake = {
+    impactCount: 0,
+    triggerImpact: () => {
+      fake.impactCount += 1;
+    },
+  };
+  return fake;
+};

@@ -1,0 +1,9 @@
+export const createFakeSplash = () => {
+  const fake = {
+    isVisible: true,
+    hide: async () => {
+      fake.isVisible = false;
+    },
+  };
+  return fake;
+};

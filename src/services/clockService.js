@@ -1,0 +1,1 @@
+export const createClockService = () => ({getNow: () => new Date()});
