@@ -1,0 +1,4 @@
+module.exports = {
+  // Read by `npx react-native-asset`, which links fonts into android/ and ios/.
+  assets: ['./assets/fonts'],
+};
