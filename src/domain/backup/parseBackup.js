@@ -43,12 +43,10 @@ const assertBackupShape = backup => {
 const assertSupportedVersion = backup => {
   const schemaVersion = backup.schemaVersion ?? backup.settings?.schemaVersion;
   if (!Number.isInteger(schemaVersion) || schemaVersion < 1) {
-    throw new BackupError(
-      `schemaVersion ${JSON.stringify(
-        schemaVersion,
-      )} is not a positive integer`,
-      {userMessage: NOT_A_BACKUP_MESSAGE},
-    );
+    const value = JSON.stringify(schemaVersion);
+    throw new BackupError(`schemaVersion ${value} is not a positive integer`, {
+      userMessage: 'This backup has no valid version number',
+    });
   }
   if (schemaVersion > SCHEMA_VERSION) {
     throw new BackupError(

@@ -2,6 +2,7 @@ import {parseBackup} from '~domain/backup/parseBackup';
 import backupV1 from '../../fixtures/backup-v1.json';
 
 const NOT_A_BACKUP = "This file isn't a Pegboard backup";
+const INVALID_VERSION = 'This backup has no valid version number';
 const NEWER_VERSION =
   'This backup is from a newer Pegboard, so update the app to import it';
 
@@ -36,9 +37,9 @@ describe('parseBackup with an invalid file', () => {
     [
       'no schemaVersion',
       buildText({schemaVersion: null, settings: {}}),
-      NOT_A_BACKUP,
+      INVALID_VERSION,
     ],
-    ['schemaVersion 0', buildText({schemaVersion: 0}), NOT_A_BACKUP],
+    ['schemaVersion 0', buildText({schemaVersion: 0}), INVALID_VERSION],
     [
       'a newer schemaVersion',
       '{"schemaVersion": 2, "tradies": {}}',
