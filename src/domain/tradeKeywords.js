@@ -67,7 +67,7 @@ const TRADE_KEYWORDS = {
     'nettoyage',
   ],
   handyman: ['handy ?(man|men|woman|person)', 'odd jobs?'],
-  locksmith: ['locksmith(s|ing)?', 'locks? (and )?(keys?|safe)', 'serrurier'],
+  locksmith: ['lock ?smith(s|ing)?', 'locks? (and )?(keys?|safe)', 'serrurier'],
 };
 
 // These count only without a keyword above: "Hale Construction & Roofing" is a roofer.
@@ -82,6 +82,8 @@ const FALLBACK_KEYWORDS = {
   handyman: ['(home|property) (maintenance|repairs?)'],
 };
 
+const UNRELATED_PHRASES = /under construction|(web ?)?site builder|dry clean/g;
+
 const compileKeywords = keywordsByTradeId =>
   Object.entries(keywordsByTradeId).map(([tradeId, keywords]) => ({
     tradeId,
@@ -91,6 +93,10 @@ const compileKeywords = keywordsByTradeId =>
 const TRADE_PATTERNS = compileKeywords(TRADE_KEYWORDS);
 const FALLBACK_PATTERNS = compileKeywords(FALLBACK_KEYWORDS);
 
+// "JLRoofing" and "CenturyHVAC" each become two words.
+const splitCamelCase = text =>
+  text.replace(/[a-z](?=[A-Z])|[A-Z](?=[A-Z][a-z]{2})/g, '$& ');
+
 const findFirstTradeId = (words, patterns) =>
   patterns
     .map(({tradeId, pattern}) => ({tradeId, index: words.search(pattern)}))
@@ -99,7 +105,9 @@ const findFirstTradeId = (words, patterns) =>
 
 /** Returns the id of the built-in trade that `text` names first, or null. */
 export const suggestTradeId = text => {
-  const words = normalizeText(text).replace(/[^a-z]+/g, ' ');
+  const words = normalizeText(splitCamelCase(text))
+    .replace(/[^a-z]+/g, ' ')
+    .replace(UNRELATED_PHRASES, '');
   return (
     findFirstTradeId(words, TRADE_PATTERNS) ??
     findFirstTradeId(words, FALLBACK_PATTERNS) ??

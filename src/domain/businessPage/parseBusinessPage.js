@@ -1,22 +1,62 @@
-import {decode} from 'html-entities';
-import {MAX_LENGTH} from '../limits';
-import {collapseWhitespace, truncateText} from '../text';
+import {MAX_PAGE_LENGTH} from '../limits';
 import {suggestTradeId} from '../tradeKeywords';
-import {normalizeWebsiteUrl} from '../website';
+import {formatWebsite} from '../website';
+import {findCopyrightHolder} from './fields/name';
+import {getDistinctPhones} from './fields/phones';
+import {parseWebsite} from './fields/website';
+import {scanPage} from './scanPage';
+import {readContactLinks} from './sources/contactLinks';
+import {readJsonLd} from './sources/jsonLd';
+import {readOpenGraph} from './sources/openGraph';
+import {readTitle} from './sources/title';
+import {readVisibleText} from './sources/visibleText';
 
-const TITLE = /<title>([^<]*)/i;
-const TEL_LINK = /href="tel:(\+?[\d ()-]{6,30}\d)"/i;
+// In priority order. Each returns the fields that it finds.
+const SOURCE_READERS = [
+  readJsonLd,
+  readOpenGraph,
+  readContactLinks,
+  readTitle,
+  readVisibleText,
+];
 
-/** Returns the tradie fields found in `html`; null or [] where there is none. */
+// Parked domains, bot challenges and error pages are often sent with status 200.
+const NON_BUSINESS_TITLE =
+  /\b(is|may be) for sale\b|\b(this|parked) domain\b|\bdomain (for sale|expired)\b|^(just a moment|one moment, please|attention required|access denied|checking your browser|account suspended|index of \/|40[34]\W*(forbidden|not found|$)|(page|site) not found)/i;
+
+const isBusinessPage = ({title, heading}) =>
+  !NON_BUSINESS_TITLE.test(title) && !NON_BUSINESS_TITLE.test(heading);
+
+const readSources = (html, website) => {
+  const parts = scanPage(html.slice(0, MAX_PAGE_LENGTH));
+  const page = {
+    ...parts,
+    hostname: formatWebsite(website ?? '').split('/')[0],
+    copyrightHolder: findCopyrightHolder(parts.text),
+  };
+  return isBusinessPage(page) ? SOURCE_READERS.map(read => read(page)) : [];
+};
+
+/**
+ * Returns the tradie fields found in the `html` served at `url`: null, or []
+ * for `phones`, where there is none. Every value satisfies tradieFieldsSchema.
+ */
 export const parseBusinessPage = (html, url) => {
-  const title = collapseWhitespace(decode(html.match(TITLE)?.[1]));
-  const number = html.match(TEL_LINK)?.[1];
+  const website = parseWebsite(url);
+  const sources = readSources(html, website);
+  const getFirstValue = field =>
+    sources.map(source => source[field]).find(Boolean) ?? null;
+  const name = getFirstValue('name');
   return {
-    name: truncateText(title, MAX_LENGTH.name) || null,
-    phones: number ? [{label: 'Work', number}] : [],
-    email: null,
-    website: normalizeWebsiteUrl(url),
-    address: null,
-    tradeId: suggestTradeId(title),
+    name,
+    phones: getDistinctPhones(sources.flatMap(source => source.phones ?? [])),
+    email: getFirstValue('email'),
+    website: getFirstValue('website') ?? website,
+    address: getFirstValue('address'),
+    tradeId:
+      getFirstValue('declaredTradeId') ??
+      suggestTradeId(name ?? '') ??
+      getFirstValue('tradeId') ??
+      getFirstValue('fallbackTradeId'),
   };
 };

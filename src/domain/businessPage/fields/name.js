@@ -1,0 +1,96 @@
+import {MAX_LENGTH} from '../../limits';
+import {normalizeText, truncateText} from '../../text';
+import {suggestTradeId} from '../../tradeKeywords';
+import {findMatches} from '../findMatches';
+
+const MIN_KEY_LENGTH = 5;
+const MAX_NAME_WORD_COUNT = 7;
+
+const SEGMENT_SEPARATOR = /[|•·»—]|:+ | [–~/-]+ |[–-] /;
+const WELCOME_PREFIX = /^welcome to /i;
+const SYMBOLS = /[®™\u2190-\u2bff]|\ufe0f|[\ud83c-\ud83e][\udc00-\udfff]/g;
+const EDGE_PUNCTUATION = /^[ ,]+|[ ,!]+$/g;
+const GENERIC_NAME =
+  /^(home( ?page)?|welcome|index|main|about( us)?|contact( us)?|(our )?services|(untitled )?document|untitled|my ?(wordpress )?(site|website|blog)[ \d-]*|(your )?site title|your (website|company)|(react|vite|create next)( app| \+ .*)|[\d\s()+.-]*)$/i;
+const LEGAL_SUFFIX = /\b(inc|llc|ltd|limited|pty|corp|gmbh)\b/i;
+const IGNORED_KEY_PARTS =
+  /\b(the|and|inc|llc|ltd|limited|pty|corp)\b|[^a-z\d]/g;
+
+const PREPOSITION = / (in|for|near|across|serving|since|with|you|your) /i;
+const LOWER_CASE_WORD = / (?!and\b|the\b)[a-z]{3}/;
+const SEARCH_PHRASE_START =
+  /^(#1|24\/7|affordable|best|commercial|emergency|expert|licensed|local|premier|professional|quality|reliable|residential|top|trusted|your)\b/i;
+
+const COPYRIGHT_NOTICE =
+  /(?:©|copyright)(?:©|copyright|\(c\)|(?:19|20)\d\d|by\b|[ ,.|–-]){0,20}([^\n]{0,100})/gi;
+const COPYRIGHT_SUFFIX = /[ ,.]*(all rights|\b(19|20)\d\d\b|\bABN\b).*|\.$/i;
+
+const getNameKey = text => normalizeText(text).replace(IGNORED_KEY_PARTS, '');
+
+const containsName = (text, name) => {
+  const nameKey = getNameKey(name);
+  return nameKey.length >= MIN_KEY_LENGTH && getNameKey(text).includes(nameKey);
+};
+
+/** True if one name contains the other, ignoring punctuation and legal suffixes. */
+export const isSameBusinessName = (left, right) =>
+  left === right || containsName(left, right) || containsName(right, left);
+
+const splitSegments = text =>
+  text
+    .replace(SYMBOLS, '')
+    .split(SEGMENT_SEPARATOR)
+    .map(segment =>
+      segment.replace(EDGE_PUNCTUATION, '').replace(WELCOME_PREFIX, ''),
+    )
+    .filter(segment => !GENERIC_NAME.test(segment));
+
+const isTagline = segment =>
+  PREPOSITION.test(segment) || segment.split(' ').length > MAX_NAME_WORD_COUNT;
+
+const isSearchPhrase = segment =>
+  SEARCH_PHRASE_START.test(segment) ||
+  LOWER_CASE_WORD.test(segment) ||
+  segment.includes(',') ||
+  suggestTradeId(segment.split(' ')[0]) !== null;
+
+const isInHostname = (segment, hostname) =>
+  [hostname, hostname.replace(/and/g, '')].some(text =>
+    containsName(text, segment),
+  );
+
+const scoreSegment = (segment, {hostname, copyrightHolder}) =>
+  [
+    [3, containsName(copyrightHolder, segment)],
+    [3, isInHostname(segment, hostname)],
+    [2, LEGAL_SUFFIX.test(segment)],
+    [1, suggestTradeId(segment) !== null],
+    [-1, isSearchPhrase(segment)],
+    [-2, isTagline(segment)],
+  ].reduce((score, [weight, applies]) => (applies ? score + weight : score), 0);
+
+/** The evidence that findName requires of a segment. */
+export const MIN_NAME_SCORE = {
+  declared: -Infinity,
+  plausible: 0,
+  supported: 1,
+  confirmed: 3,
+};
+
+/**
+ * Returns the segment of `text` ("Home | Acme Tiling | Free quotes") that is
+ * most likely the business name, or null if none reaches `minScore`.
+ */
+export const findName = (text, page, minScore) => {
+  const [best] = splitSegments(text)
+    .map(segment => ({segment, score: scoreSegment(segment, page)}))
+    .filter(({score}) => score >= minScore)
+    .sort((left, right) => right.score - left.score);
+  return best ? truncateText(best.segment, MAX_LENGTH.name) : null;
+};
+
+/** Returns the name in the first copyright notice of `text` that has one, or ''. */
+export const findCopyrightHolder = text =>
+  findMatches(text, COPYRIGHT_NOTICE)
+    .map(([, notice]) => splitSegments(notice.replace(COPYRIGHT_SUFFIX, ''))[0])
+    .find(Boolean) ?? '';

@@ -1,0 +1,87 @@
+import {MAX_LENGTH, MAX_PHONE_COUNT} from '../../limits';
+import {getPhoneDigits, isSamePhoneNumber} from '../../phone';
+import {getCaption} from '../caption';
+import {findMatches} from '../findMatches';
+
+const SEPARATOR = '[ ().\\u2010-\\u2013-]{0,3}';
+const NUMBER_FORMATS = [
+  // International, outside North America.
+  `\\(?\\+[2-9](?:${SEPARATOR}\\d){7,11}\\d`,
+  // National with a trunk prefix, as in Australia and the UK.
+  `\\(?0[1-9](?:${SEPARATOR}\\d){7,8}\\d`,
+  // North American.
+  `(?:\\+?1${SEPARATOR}|\\()?[2-9]\\d\\d${SEPARATOR}\\d{3}${SEPARATOR}\\d{4}`,
+  // Australian 1300 and 1800.
+  `1[38]00(?:${SEPARATOR}\\d){6}`,
+];
+const NUMBER_IN_TEXT = new RegExp(
+  `(^|[^\\w+/=$£])(${NUMBER_FORMATS.join('|')})(?![\\w@]|/7)`,
+  'g',
+);
+const DIALABLE_NUMBER = /^[\d +()./\u2010-\u2013-]+((ext\.?|x) ?\d+)?$/i;
+const DIGIT_COUNT = /^(13\d{4}|\d{7,15})$/;
+const PLACEHOLDER_DIGITS = /23456789|5551234567|(\d)\1{6}/;
+
+const NON_PHONE_CAPTION =
+  /\b(f|fax|facsimile|abn|acn|vat|lic|licen[cs]e|reg|registration|company)\W*(no|number)?\W*$/i;
+const AFTER_HOURS_CAPTION = /\b(after|out of)[ -]hours\W*$/i;
+const MOBILE_CAPTION = /\b(m|mob|mobile|cell)\W*$/i;
+// Australian and UK mobile ranges. North American numbers have none.
+const MOBILE_DIGITS = /^((0|610?)4\d{8}|(0|440?)7\d{9})$/;
+
+const getPhoneLabel = (digits, caption) => {
+  if (AFTER_HOURS_CAPTION.test(caption)) {
+    return 'After hours';
+  }
+  return MOBILE_DIGITS.test(digits) || MOBILE_CAPTION.test(caption)
+    ? 'Mobile'
+    : 'Work';
+};
+
+/** Returns `{number, caption}` for each number of a known format in `text`. */
+export const findPhoneNumbers = text =>
+  findMatches(text, NUMBER_IN_TEXT).map(match => {
+    const [, boundary, number] = match;
+    return {number, caption: getCaption(text, match.index + boundary.length)};
+  });
+
+/** Returns `{label, number}`, or null for a fax, licence or placeholder number. */
+export const createPhone = ({number, caption = ''}) => {
+  if (number.length > MAX_LENGTH.phoneNumber || !DIALABLE_NUMBER.test(number)) {
+    return null;
+  }
+  const digits = getPhoneDigits(number);
+  if (
+    !DIGIT_COUNT.test(digits) ||
+    PLACEHOLDER_DIGITS.test(digits) ||
+    NON_PHONE_CAPTION.test(caption)
+  ) {
+    return null;
+  }
+  return {
+    label: getPhoneLabel(digits, caption),
+    number: number.includes(')') ? number : number.replace('(', ''),
+  };
+};
+
+const hasSeparators = ({number}) => /[^\d+]/.test(number);
+
+/** Returns the first distinct `phones`, each in its first spelling with separators. */
+export const getDistinctPhones = phones => {
+  const distinctPhones = [];
+  let remainingPhones = phones;
+  while (
+    remainingPhones.length > 0 &&
+    distinctPhones.length < MAX_PHONE_COUNT
+  ) {
+    const [first] = remainingPhones;
+    const spellings = remainingPhones.filter(({number}) =>
+      isSamePhoneNumber(first.number, number),
+    );
+    distinctPhones.push(spellings.find(hasSeparators) ?? first);
+    remainingPhones = remainingPhones.filter(
+      phone => !spellings.includes(phone),
+    );
+  }
+  return distinctPhones;
+};
