@@ -18,6 +18,11 @@ export const createInitialCollections = () => ({
   settings: settingsSchema.parse({}),
 });
 
+export const hasUserRecords = ({tradies, trades, reminders}) =>
+  tradies.length > 0 ||
+  reminders.length > 0 ||
+  trades.some(trade => !trade.isBuiltIn);
+
 export const indexById = records => {
   const recordsById = new Map();
   records.forEach(record => recordsById.set(record.id, record));

@@ -1,4 +1,6 @@
+import {addYears} from 'date-fns/addYears';
 import {lightFormat} from 'date-fns/lightFormat';
+import {parseISO} from 'date-fns/parseISO';
 
 // Local dates and times are stored without an offset, so they keep their
 // wall-clock value in any time zone, and they sort as strings. Read them with
@@ -8,3 +10,14 @@ export const toLocalDate = date => lightFormat(date, 'yyyy-MM-dd');
 
 export const toLocalDateTime = date =>
   lightFormat(date, "yyyy-MM-dd'T'HH:mm:ss");
+
+/** Returns `localDateTime` on the calendar day of `date`, at the same time. */
+export const replaceDate = (localDateTime, date) =>
+  `${toLocalDate(date)}T${localDateTime.split('T')[1]}`;
+
+/** Returns `localDateTime` at the hour and minute of `date`, on the same day. */
+export const replaceTime = (localDateTime, date) =>
+  `${localDateTime.split('T')[0]}T${lightFormat(date, 'HH:mm')}:00`;
+
+export const addYearsToLocalDate = (localDate, yearCount) =>
+  toLocalDate(addYears(parseISO(localDate), yearCount));

@@ -3,6 +3,8 @@ import {BackupError} from './BackupError';
 
 const LIMIT_TEXT = `${MAX_BACKUP_BYTES / (1024 * 1024)} MB`;
 
+export const IMPORT_TOO_LARGE_MESSAGE = `This file is over ${LIMIT_TEXT}, too big to be a Pegboard backup`;
+
 const isSurrogate = codeUnit => codeUnit >= 0xd800 && codeUnit <= 0xdfff;
 
 /** Returns the UTF-8 size of well-formed `text`, without allocating a copy. */
@@ -30,12 +32,8 @@ const assertSize = (byteCount, userMessage) => {
   }
 };
 
-/** Throws a BackupError for a file over the limit. Call it before reading the file. */
 export const assertImportSize = byteCount =>
-  assertSize(
-    byteCount,
-    `This file is over ${LIMIT_TEXT}, too big to be a Pegboard backup`,
-  );
+  assertSize(byteCount, IMPORT_TOO_LARGE_MESSAGE);
 
 export const assertExportSize = byteCount =>
   assertSize(

@@ -1,0 +1,103 @@
+import {isValidEmail} from '../email';
+import {MAX_LENGTH, MAX_PHONE_COUNT} from '../limits';
+import {getPhoneDigits, isSamePhoneNumber} from '../phone';
+import {collapseWhitespace, truncateText} from '../text';
+import {normalizeWebsiteUrl} from '../website';
+
+const MOBILE_LABEL = /^(mobile|cell|iphone)?$/i;
+
+// Android returns null for any string, and omits lists that are empty.
+const readText = value => collapseWhitespace(String(value ?? ''));
+const readList = list => (list ?? []).filter(Boolean);
+
+const joinParts = (parts, separator) =>
+  parts.map(readText).filter(Boolean).join(separator);
+
+const readPersonName = ({givenName, familyName, displayName}) =>
+  // Android copies displayName into an empty givenName.
+  givenName && givenName === displayName
+    ? readText(givenName)
+    : joinParts([givenName, familyName], ' ');
+
+const formatPhoneLabel = label =>
+  MOBILE_LABEL.test(label)
+    ? 'Mobile'
+    : truncateText(
+        label[0].toUpperCase() + label.slice(1),
+        MAX_LENGTH.phoneLabel,
+      );
+
+const isStorableNumber = number =>
+  number.length <= MAX_LENGTH.phoneNumber && getPhoneDigits(number) !== '';
+
+const readPhones = contact =>
+  readList(contact.phoneNumbers)
+    .map(({label, number}) => ({
+      label: formatPhoneLabel(readText(label)),
+      number: readText(number),
+    }))
+    .filter(({number}) => isStorableNumber(number))
+    .filter(
+      ({number}, index, phones) =>
+        !phones
+          .slice(0, index)
+          .some(earlier => isSamePhoneNumber(earlier.number, number)),
+    )
+    .slice(0, MAX_PHONE_COUNT);
+
+const readEmail = contact =>
+  readList(contact.emailAddresses)
+    .map(({email}) => readText(email))
+    .find(isValidEmail) ?? null;
+
+const readWebsite = contact =>
+  readList(contact.urlAddresses)
+    .map(({url}) => normalizeWebsiteUrl(readText(url)))
+    .find(url => url !== null && url.length <= MAX_LENGTH.website) ?? null;
+
+const formatAddress = ({
+  formattedAddress,
+  street,
+  city,
+  region,
+  state,
+  postCode,
+}) => {
+  const locality = joinParts([city, region || state, postCode], ' ');
+  const text = readText(formattedAddress)
+    ? formattedAddress
+    : `${street ?? ''}\n${locality}`;
+  return joinParts(text.split(/,?\s*\n/), ', ');
+};
+
+const readAddress = contact =>
+  readList(contact.postalAddresses).map(formatAddress).find(Boolean) ?? '';
+
+/**
+ * Returns Tradie fields for a react-native-contacts record. An invalid value is
+ * skipped and a long one is cut, so the fields always satisfy the schema.
+ */
+export const mapContactToTradie = contact => {
+  const company = readText(contact.company);
+  const phones = readPhones(contact);
+  const email = readEmail(contact);
+  const name =
+    readPersonName(contact) ||
+    company ||
+    phones[0]?.number ||
+    email ||
+    'No name';
+  return {
+    name: truncateText(name, MAX_LENGTH.name),
+    businessName: truncateText(company, MAX_LENGTH.businessName) || null,
+    tradeIds: [],
+    phones,
+    email,
+    website: readWebsite(contact),
+    address: truncateText(readAddress(contact), MAX_LENGTH.address) || null,
+    // Only Android records have a note; iOS requires an entitlement to read it.
+    notes: truncateText((contact.note ?? '').trim(), MAX_LENGTH.notes),
+    sourceType: 'contacts',
+    sourceContactId: readText(contact.recordID) || null,
+  };
+};

@@ -1,0 +1,24 @@
+import {toLocalDateTime} from './dates';
+import {memoizeByObject} from './memoize';
+import {compareAscending} from './text';
+
+const sortByDueAt = memoizeByObject(reminders =>
+  [...reminders].sort((left, right) =>
+    compareAscending(left.dueAt, right.dueAt),
+  ),
+);
+
+/** Overdue and upcoming are soonest first; done is most recently changed first. */
+export const groupReminders = (reminders, now) => {
+  const localNow = toLocalDateTime(now);
+  const active = sortByDueAt(reminders).filter(
+    ({status}) => status === 'upcoming',
+  );
+  return {
+    overdue: active.filter(({dueAt}) => dueAt <= localNow),
+    upcoming: active.filter(({dueAt}) => dueAt > localNow),
+    done: reminders
+      .filter(({status}) => status === 'done')
+      .sort((left, right) => compareAscending(right.updatedAt, left.updatedAt)),
+  };
+};
