@@ -1,0 +1,84 @@
+import {
+  buildDirectorySections,
+  filterByTrades,
+  sortByName,
+  sortTradies,
+} from '~domain/directory';
+import {summarizeJobs} from '~domain/jobs';
+import {memoizeByObject} from '~domain/memoize';
+import {filterByQuery} from '~domain/search';
+import {
+  buildDirectorySearchText,
+  findSearchExcerpt,
+} from '~domain/tradieSearch';
+import {flattenSections} from '~utils/sections';
+import {
+  selectQuery,
+  selectSortOrder,
+  selectTradeFilter,
+} from '../reducers/directorySlice';
+import {
+  selectJobsLookup,
+  selectTradesLookup,
+  selectTradesWithUnassigned,
+  selectTradies,
+} from './collections';
+import {createSelector} from './createSelector';
+
+export const selectTradiesByName = createSelector([selectTradies], sortByName);
+
+/** Returns `getSearchText(tradie)`, which builds each text on first use and caches it. */
+export const selectTradieSearchLookup = createSelector(
+  [selectTradesLookup, selectJobsLookup],
+  (getTrades, getJobs) =>
+    memoizeByObject(tradie =>
+      buildDirectorySearchText({
+        tradie,
+        trades: getTrades(tradie),
+        jobs: getJobs(tradie),
+      }),
+    ),
+);
+
+const selectSortedTradies = createSelector(
+  [selectTradiesByName, selectSortOrder, selectJobsLookup],
+  (tradies, sortOrder, getJobs) =>
+    sortTradies(tradies, sortOrder, tradie => summarizeJobs(getJobs(tradie))),
+);
+
+const selectSearchResults = createSelector(
+  [selectSortedTradies, selectQuery, selectTradieSearchLookup],
+  filterByQuery,
+);
+
+export const selectVisibleTradies = createSelector(
+  [selectSearchResults, selectTradeFilter],
+  filterByTrades,
+);
+
+export const selectFilterTrades = createSelector(
+  [selectTradesWithUnassigned, selectTradeFilter],
+  (trades, tradeFilter) =>
+    trades.filter(trade => tradeFilter.includes(trade.id)),
+);
+
+export const selectDirectoryRows = createSelector(
+  [
+    selectVisibleTradies,
+    selectSortOrder,
+    selectFilterTrades,
+    selectTradesWithUnassigned,
+  ],
+  (tradies, sortOrder, filterTrades, allTrades) => {
+    const trades = filterTrades.length > 0 ? filterTrades : allTrades;
+    return flattenSections(
+      buildDirectorySections({tradies, sortOrder, trades}),
+    );
+  },
+);
+
+export const selectSearchExcerpt = (state, tradie) => {
+  const trades = selectTradesLookup(state)(tradie);
+  const jobs = selectJobsLookup(state)(tradie);
+  return findSearchExcerpt({tradie, trades, jobs}, selectQuery(state));
+};
