@@ -27,5 +27,7 @@ export const createServices = () => ({
   splash: createSplashService(),
   clock: createClockService(),
   generateId: () => uuid.v4(),
+  // Errors go to the device log only; the app has no crash reporting.
+  logError: error => console.warn(error),
   DateTimePicker,
 });
