@@ -1,0 +1,6 @@
+import {useServices} from '~context/ServicesContext';
+
+/** Returns `triggerImpact()`. */
+const useHaptics = () => useServices().haptics.triggerImpact;
+
+export default useHaptics;

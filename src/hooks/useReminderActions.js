@@ -1,0 +1,90 @@
+import {useRef} from 'react';
+import {useStore} from 'react-redux';
+import {useServices} from '~context/ServicesContext';
+import {useToast} from '~context/ToastContext';
+import {draftJobFromReminder} from '~domain/rebooking';
+import {
+  addReminder,
+  deleteReminder,
+  markReminderDone,
+  markReminderSnoozed,
+  reopenReminder,
+  restoreReminder,
+  updateReminder,
+} from '~redux/actions';
+import {selectReminder} from '~redux/selectors/collections';
+import {navigationRef} from '~routes/navigationRef';
+import {ROUTES} from '~routes/routeNames';
+import {formatDate} from '~utils/format';
+import useCommit from './useCommit';
+
+const DOUBLE_TAP_MS = 400;
+
+const describeDone = ({status, dueAt}) =>
+  status === 'done' ? 'Marked as done' : `Next due ${formatDate(dueAt)}`;
+
+const createLogJobAction = reminder => ({
+  label: 'Log job',
+  onPress: () =>
+    navigationRef.navigate(ROUTES.jobForm, {
+      draft: draftJobFromReminder(reminder),
+    }),
+});
+
+const useReminderActions = () => {
+  const store = useStore();
+  const commit = useCommit();
+  const {clock, generateId} = useServices();
+  const {showToast} = useToast();
+  const lastActionTimeRef = useRef(0);
+
+  // A double tap on Done would otherwise skip an occurrence.
+  const isDoubleTap = () => {
+    const previousTime = lastActionTimeRef.current;
+    lastActionTimeRef.current = clock.getNow().getTime();
+    return Math.abs(lastActionTimeRef.current - previousTime) < DOUBLE_TAP_MS;
+  };
+
+  /** `describeResult` receives the updated reminder and returns the toast message. */
+  const commitWithUndo = async (
+    reminder,
+    createAction,
+    describeResult,
+    actions = [],
+  ) => {
+    if (isDoubleTap() || !(await commit(createAction({id: reminder.id})))) {
+      return;
+    }
+    showToast({
+      message: describeResult(selectReminder(store.getState(), reminder.id)),
+      actions: [
+        ...actions,
+        {label: 'Undo', onPress: () => commit(restoreReminder(reminder))},
+      ],
+    });
+  };
+
+  return {
+    createReminder: fields => commit(addReminder({id: generateId(), fields})),
+    saveReminder: (id, fields) => commit(updateReminder({id, fields})),
+    markDone: (reminder, {isJobLogged = false} = {}) =>
+      commitWithUndo(
+        reminder,
+        markReminderDone,
+        describeDone,
+        reminder.tradieId && !isJobLogged ? [createLogJobAction(reminder)] : [],
+      ),
+    markSnoozed: reminder =>
+      commitWithUndo(
+        reminder,
+        markReminderSnoozed,
+        ({dueAt}) => `Snoozed until ${formatDate(dueAt)}`,
+      ),
+    markNotDone: reminder =>
+      commitWithUndo(reminder, reopenReminder, () => 'Reminder reopened'),
+    removeReminder: reminder =>
+      commitWithUndo(reminder, deleteReminder, () => 'Reminder deleted'),
+  };
+};
+
+export default useReminderActions;

@@ -1,0 +1,71 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useState} from 'react';
+import {useTheme} from '~context/ThemeContext';
+import useNotificationPress from '~hooks/useNotificationPress';
+import CompareScreen from '~screens/compare/CompareScreen';
+import DirectoryScreen from '~screens/directory/DirectoryScreen';
+import ContactPickerScreen from '~screens/import/ContactPickerScreen';
+import ContactTradesScreen from '~screens/import/ContactTradesScreen';
+import WebsiteImportScreen from '~screens/import/WebsiteImportScreen';
+import JobFormScreen from '~screens/jobs/JobFormScreen';
+import JobLogScreen from '~screens/jobs/JobLogScreen';
+import ReminderFormScreen from '~screens/reminders/ReminderFormScreen';
+import RemindersScreen from '~screens/reminders/RemindersScreen';
+import SettingsScreen from '~screens/settings/SettingsScreen';
+import TradesScreen from '~screens/settings/TradesScreen';
+import TradieDetailScreen from '~screens/tradie/TradieDetailScreen';
+import TradieFormScreen from '~screens/tradie/TradieFormScreen';
+import {createNavigationTheme} from '~theme/navigationTheme';
+import {navigationRef} from './navigationRef';
+import {ROUTES} from './routeNames';
+
+const Stack = createNativeStackNavigator();
+
+const SCREENS = {
+  [ROUTES.directory]: DirectoryScreen,
+  [ROUTES.compare]: CompareScreen,
+  [ROUTES.tradieDetail]: TradieDetailScreen,
+  [ROUTES.tradieForm]: TradieFormScreen,
+  [ROUTES.contactPicker]: ContactPickerScreen,
+  [ROUTES.contactTrades]: ContactTradesScreen,
+  [ROUTES.websiteImport]: WebsiteImportScreen,
+  [ROUTES.jobForm]: JobFormScreen,
+  [ROUTES.jobLog]: JobLogScreen,
+  [ROUTES.reminders]: RemindersScreen,
+  [ROUTES.reminderForm]: ReminderFormScreen,
+  [ROUTES.settings]: SettingsScreen,
+  [ROUTES.trades]: TradesScreen,
+};
+
+const openReminderTarget = reminder => {
+  if (reminder?.tradieId) {
+    navigationRef.navigate(ROUTES.tradieDetail, {tradieId: reminder.tradieId});
+  } else {
+    navigationRef.navigate(ROUTES.reminders);
+  }
+};
+
+const AppStack = () => {
+  const theme = useTheme();
+  const [isReady, setIsReady] = useState(false);
+  useNotificationPress(isReady, openReminderTarget);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={createNavigationTheme(theme)}
+      documentTitle={{enabled: false}}
+      onReady={() => setIsReady(true)}>
+      <Stack.Navigator
+        initialRouteName={ROUTES.directory}
+        screenOptions={{headerShown: false}}>
+        {Object.entries(SCREENS).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default AppStack;

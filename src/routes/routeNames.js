@@ -1,0 +1,15 @@
+export const ROUTES = {
+  directory: 'Directory',
+  compare: 'Compare',
+  tradieDetail: 'TradieDetail',
+  tradieForm: 'TradieForm',
+  contactPicker: 'ContactPicker',
+  contactTrades: 'ContactTrades',
+  websiteImport: 'WebsiteImport',
+  jobForm: 'JobForm',
+  jobLog: 'JobLog',
+  reminders: 'Reminders',
+  reminderForm: 'ReminderForm',
+  settings: 'Settings',
+  trades: 'Trades',
+};

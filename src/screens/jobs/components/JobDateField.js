@@ -1,0 +1,31 @@
+import {useController} from 'react-hook-form';
+import {PickerField} from '~components/Common';
+import {useNow} from '~context/NowContext';
+import {toLocalDate} from '~domain/dates';
+import useDatePicker from '~hooks/useDatePicker';
+import {formatDate} from '~utils/format';
+
+const JobDateField = ({form, style}) => {
+  const pickDate = useDatePicker();
+  const {field} = useController({control: form.control, name: 'date'});
+  const isToday = field.value === toLocalDate(useNow());
+
+  const handlePress = async () => {
+    const date = await pickDate({title: 'Job date', value: field.value});
+    if (date) {
+      field.onChange(toLocalDate(date));
+    }
+  };
+
+  return (
+    <PickerField
+      label="Date"
+      icon="calendar-outline"
+      value={isToday ? 'Today' : formatDate(field.value)}
+      onPress={handlePress}
+      style={style}
+    />
+  );
+};
+
+export default JobDateField;
