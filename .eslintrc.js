@@ -1,5 +1,5 @@
 const DEV_IMPORTS = {
-  group: ['**/dev/**', '**/test/**', '**/bench/**'],
+  group: ['~dev/*', '**/dev/**', '**/test/**', '**/bench/**'],
   message: 'Release code must not import dev/, test/ or bench/.',
 };
 const UI_IMPORTS = {
@@ -53,7 +53,7 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['index.js', 'src/**'],
+      files: ['./index.js', 'src/**'],
       rules: {
         ...restrictImports(),
         'no-restricted-globals': [

@@ -29,6 +29,7 @@ export const createFakeContacts = ({
   access = 'undetermined',
   requestResult = 'granted',
   shouldFail = false,
+  delayMs = 0,
 } = {}) => {
   const isReadable = () => ['granted', 'limited'].includes(fake.access);
 
@@ -46,6 +47,9 @@ export const createFakeContacts = ({
       }
       if (!isReadable()) {
         return {access: 'denied', contacts: []};
+      }
+      if (delayMs > 0) {
+        await new Promise(resolve => setTimeout(resolve, delayMs));
       }
       if (fake.shouldFail) {
         throw new Error('Contacts read failed: shouldFail is true');

@@ -38,6 +38,7 @@ export const createFakeServices = (overrides = {}) => ({
   splash: createFakeSplash(),
   clock: createClockService(),
   generateId: () => uuid.v4(),
+  logError: () => {},
   DateTimePicker: FakeDateTimePicker,
   ...overrides,
 });

@@ -1,7 +1,7 @@
 import {nativeStorage, resetNativeFakes} from '../support/native';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {createStorageService, MAX_CHUNK_LENGTH} from '~services/storageService';
-import {buildTradie} from '../support/builders';
+import {buildTradie} from '~dev/samples/builders';
 
 const CHUNKS = ['a', 'b', 'c'].map(letter => letter.repeat(MAX_CHUNK_LENGTH));
 const LONG_TEXT = CHUNKS.join('');

@@ -2,7 +2,7 @@ import {assertImportSize, countUtf8Bytes} from '~domain/backup/backupSize';
 import {parseBackup} from '~domain/backup/parseBackup';
 import {serializeBackup} from '~domain/backup/serializeBackup';
 import {MAX_BACKUP_BYTES} from '~domain/limits';
-import {buildCollections, buildTradie} from '../../support/builders';
+import {buildCollections, buildTradie} from '~dev/samples/builders';
 
 // A 1 MB limit avoids allocating 100 MB strings.
 jest.mock('~domain/limits', () => ({

@@ -6,7 +6,7 @@ import {
   buildReminder,
   buildTrade,
   buildTradie,
-} from '../../support/builders';
+} from '~dev/samples/builders';
 
 const OLDER = '2027-01-01T00:00:00.000Z';
 const NEWER = '2027-01-02T00:00:00.000Z';

@@ -7,7 +7,7 @@ import {
   buildReminder,
   buildTrade,
   buildTradie,
-} from '../../support/builders';
+} from '~dev/samples/builders';
 
 const V1_TEXT = JSON.stringify(backupV1, null, 2);
 const V1_COLLECTIONS = {

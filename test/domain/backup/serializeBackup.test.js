@@ -1,6 +1,6 @@
 import {serializeBackup} from '~domain/backup/serializeBackup';
 import backupV1 from '../../fixtures/backup-v1.json';
-import {buildCollections} from '../../support/builders';
+import {buildCollections} from '~dev/samples/builders';
 
 describe('serializeBackup', () => {
   it('writes the schemaVersion 1 format', () => {

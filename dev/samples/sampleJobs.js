@@ -1,0 +1,27 @@
+// Columns: tradieId, days ago, title, costCents, rating, siteName, other fields.
+// prettier-ignore
+export const SAMPLE_JOB_ROWS = [
+  ['sam', 5, 'Replace hot water system', 185000, 5, 'Home', {qualityNote: 'On time and took the old unit away.', warrantyYears: 5}],
+  ['sam', 214, 'Blocked drain', 12050, 4, 'Home'],
+  ['sam', 520, 'Leaking laundry tap', 8000, null, 'Home'],
+  ['aisha', 26, 'Kitchen downlights', 96000, 5, 'Wattle St renovation', {description: 'Eight dimmable LEDs on two circuits.', qualityNote: 'Spotless, and patched the old holes.', warrantyYears: 2}],
+  ['aisha', 190, 'Switchboard upgrade', 215500, 5, 'Wattle St renovation'],
+  ['bill', 37, 'Re-grout shower', 54000, 3, 'Home', {qualityNote: 'Neat work, but had to come back twice.'}],
+  ['ben', 68, 'Kitchen extension frame', 980000, 5, 'Wattle St renovation', {qualityNote: 'Finished a week early.', warrantyYears: 5}],
+  ['ben', 145, 'Remove internal wall', 420000, 4, 'Wattle St renovation'],
+  ['ben', 240, 'Subfloor repairs', 240000, 5, 'Wattle St renovation'],
+  ['carla', 92, 'Paint the interior', 462000, 4, 'Wattle St renovation', {qualityNote: 'Crisp edges. A few drips on the deck.'}],
+  ['carla', 300, 'Front fence', 120000, 4, 'Home'],
+  ['dev', 353, 'Air-conditioning service', 18000, 5, 'Home'],
+  ['dev', 720, 'Install split system', 264000, 4, 'Home', {warrantyYears: 5}],
+  ['emile', 430, 'Built-in bookshelves', 338000, 5, 'Home', {qualityNote: 'Beautiful finish.'}],
+  ['hamish', 120, 'Gutter clean', 28000, 4, 'Home'],
+  ['hamish', 610, 'Repoint ridge capping', 175000, 4, 'Home'],
+  ['ivy', 270, 'Replace cracked window', 39500, 5, 'Home'],
+  ['mia', 368, 'Termite inspection', 29000, 5, 'Home', {qualityNote: 'Thorough report with photos.'}],
+  ['noor', 88, 'Find leak under slab', 41000, 5, 'Wattle St renovation', {qualityNote: 'Found the leak in ten minutes.'}],
+  ['noor', 160, 'Bathroom rough-in', 132000, 5, 'Wattle St renovation'],
+  ['tom', 660, 'Replace toilet cistern', 34000, 3, 'Home', {qualityNote: 'Fine, but two hours late.'}],
+  ['tom', 800, 'Garden tap', 25000, 4, 'Home'],
+  ['zoe', 110, 'Bathroom floor and walls', 305000, 5, 'Wattle St renovation', {qualityNote: 'Every line is straight.', warrantyYears: 2}],
+];
