@@ -57,7 +57,13 @@ const TRADE_KEYWORDS = {
     'furnaces?',
     'climatisation',
   ],
-  'pest-control': ['pests?', 'termites?', 'exterminat(ors?|ing|ion|eurs?)'],
+  'pest-control': [
+    'pests?',
+    'termites?',
+    'rodents?',
+    'wildlife (control|removal)',
+    'exterminat(ors?|ing|ion|eurs?)',
+  ],
   cleaner: [
     'clean(ers?|ing)',
     'maids?',
@@ -93,7 +99,7 @@ const compileKeywords = keywordsByTradeId =>
 const TRADE_PATTERNS = compileKeywords(TRADE_KEYWORDS);
 const FALLBACK_PATTERNS = compileKeywords(FALLBACK_KEYWORDS);
 
-// "JLRoofing" and "CenturyHVAC" each become two words.
+// "ABCRoofing" and "PolarHVAC" each become two words.
 const splitCamelCase = text =>
   text.replace(/[a-z](?=[A-Z])|[A-Z](?=[A-Z][a-z]{2})/g, '$& ');
 

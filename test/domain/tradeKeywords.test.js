@@ -19,16 +19,23 @@ describe('suggestTradeId', () => {
     ['Ace Lock & Key', 'locksmith'],
     ['Roy Électricité', 'electrician'],
     ['Plumber2', 'plumber'],
+    ['ABCRoofing', 'roofer'],
+    ['PolarHVAC', 'air-conditioning'],
   ])('maps "%s" to %s', (text, expectedTradeId) => {
     expect(suggestTradeId(text)).toBe(expectedTradeId);
   });
 
-  it.each(['', 'Mum', 'Budapest Deli', 'Apex Waterproofing', 'Reptile Park'])(
-    'returns null for "%s"',
-    text => {
-      expect(suggestTradeId(text)).toBeNull();
-    },
-  );
+  it.each([
+    '',
+    'Mum',
+    'Budapest Deli',
+    'Apex Waterproofing',
+    'Reptile Park',
+    'Elm Dry Cleaners',
+    'Under construction',
+  ])('returns null for "%s"', text => {
+    expect(suggestTradeId(text)).toBeNull();
+  });
 
   it('returns the first of two trades', () => {
     expect(suggestTradeId('Vale Roofing & Plumbing')).toBe('roofer');

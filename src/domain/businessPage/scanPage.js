@@ -4,7 +4,7 @@ import {decodeValue, extractText, getAttribute} from './markup';
 const MAX_MARKUP_LENGTH = 300_000;
 const MAX_TEXT_LENGTH = 40_000;
 const MAX_HEADING_MARKUP_LENGTH = 2000;
-const MAX_HIDDEN_ELEMENT_COUNT = 20_000;
+const MAX_HIDDEN_ELEMENT_COUNT = 50_000;
 
 const HIDDEN_ELEMENT_NAMES = [
   'script',

@@ -15,9 +15,9 @@ const STREET_TYPES = [
   'Drive|Dr|Gardens|Grove|Highway|Hwy|Lane|Ln|Parade|Pde|Parkway|Pkwy',
   'Place|Pl|Road|Rd|Square|Street|St|Terrace|Tce|Trail|Way',
 ].join('|');
-const UNIT =
-  '(?:(?:Unit|Suite|Ste\\.?|Shop|Level|Flat|Apt\\.?) #?|#)[\\w-]{1,6}';
-const HOUSE_NUMBER = `(?:${UNIT},? )?\\b\\d{1,6}[A-Za-z]?(?:[/-]\\d{1,5})?,?`;
+const UNIT_TYPE = '(?:Unit|Suite|Ste\\.?|Shop|Level|Flat|Apt\\.?)';
+const UNIT = `(?:(?:${UNIT_TYPE} #?|#)[\\w-]{1,6}|\\d\\w\\w Floor|[A-Z]\\d{1,4})`;
+const HOUSE_NUMBER = `(?:${UNIT},? |${UNIT_TYPE} )?\\b\\d{1,6}[A-Za-z]?(?:[/-]\\d{1,5})?,?`;
 const STREET_WORD = `(?:${WORD}\\.?|[A-Z]\\.?|\\d{1,3}(?:st|nd|rd|th))`;
 const STREET = `(?:${HOUSE_NUMBER}(?: ${STREET_WORD}){1,5}(?: \\d{1,4})?|P\\.? ?O\\.? Box \\d{1,6})`;
 const TYPED_STREET = `${HOUSE_NUMBER}(?: ${STREET_WORD}){1,3} (?:${STREET_TYPES})`;
@@ -28,7 +28,9 @@ const OPTIONAL_UNIT = `(?:${SEPARATOR}${UNIT})?`;
 
 const POSTCODE = new RegExp(
   `\\b(?:${[
-    `(?:${AUSTRALIAN_STATES})${SEPARATOR}(?:Australia,? )?\\d{4}`,
+    // Only NSW and ACT postcodes start with 2, so "QLD 2027" is a year.
+    `(?:NSW|New South Wales|ACT)${SEPARATOR}2\\d{3}`,
+    `(?:${AUSTRALIAN_STATES})${SEPARATOR}[03-7]\\d{3}`,
     `(?:${US_STATES})${SEPARATOR}\\d{5}(?:-\\d{4})?`,
     `(?:(?:${CANADIAN_PROVINCES})${SEPARATOR})?[A-Z]\\d[A-Z] ?\\d[A-Z]\\d`,
     // United Kingdom.
@@ -50,12 +52,12 @@ const OTHER_ADDRESS_FORMS = [
   // "8 Mill Lane, Newtown"
   `(${TYPED_STREET}${OPTIONAL_UNIT}\\.?(?:,\\s${PLACE}){1,2})`,
   // "based in Leeds"
-  `\\b(?:[Bb]ased|[Ll]ocated) (?:in|out of) (${PLACE}(?:,? ${REGION}\\b)?)`,
+  `\\b(?:[Bb]ased|[Ll]ocated) (?:[Ii]n|out of) (${PLACE}(?:,? ${REGION}\\b)?)`,
 ].map(source => new RegExp(source));
 
 // "Duluth, MN" outside a sentence: alone, between separators or after a copyright.
 const STANDALONE_LOCALITY = new RegExp(
-  `(?:^[^\\w\\n]{0,4}|[|·•] |(?:Address|Location): |©.{0,60}[,.] )(${PLACE}(?:, ${REGION}| (?:${AUSTRALIAN_STATES})))(?=$|\\.| [|·•])`,
+  `(?:^[^\\w\\n]{0,4}|[|·•] |(?:Address|Location): |©[^©\\n]{0,60}[,.] )(${PLACE}(?:, ${REGION}| (?:${AUSTRALIAN_STATES})))(?=$|\\.| [|·•])`,
   'gm',
 );
 
@@ -64,7 +66,8 @@ const PHONE_NUMBER_OR_YEAR =
   /\d[\d ().-]{7,}\d|(?:©|copyright|since|est\.?) ?\d{4}/i;
 const PLACEHOLDER_ADDRESS =
   /^1234? (Main|Street)\b|\b(Anytown|Your City|Lorem|12345$)\b|^City\b/i;
-const SERVICE_AREA = /\b(Serving|Servicing|Licensed|Insured|County|Area)\b/;
+const SERVICE_AREA =
+  /\b(serving|servicing|licensed|insured|county|area|region(al)?)\b/i;
 
 const findBeforePostcode = (text, postcode, pattern) => {
   const precedingText = text

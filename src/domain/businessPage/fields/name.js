@@ -7,23 +7,35 @@ const MIN_KEY_LENGTH = 5;
 const MAX_NAME_WORD_COUNT = 7;
 
 const SEGMENT_SEPARATOR = /[|•·»—]|:+ | [–~/-]+ |[–-] /;
-const WELCOME_PREFIX = /^welcome to /i;
+const NAME_AFFIXES =
+  /^welcome to | (home ?page|website|[(+]?\d[\d ().-]{8,})$/gi;
 const SYMBOLS = /[®™\u2190-\u2bff]|\ufe0f|[\ud83c-\ud83e][\udc00-\udfff]/g;
 const EDGE_PUNCTUATION = /^[ ,]+|[ ,!]+$/g;
-const GENERIC_NAME =
-  /^(home( ?page)?|welcome|index|main|about( us)?|contact( us)?|(our )?services|(untitled )?document|untitled|my ?(wordpress )?(site|website|blog)[ \d-]*|(your )?site title|your (website|company)|(react|vite|create next)( app| \+ .*)|[\d\s()+.-]*)$/i;
+const GENERIC_NAMES = [
+  /^(home( ?page)?|welcome|index|main|accueil|startseite)$/i,
+  /^(about( us)?|contact( us)?|(our )?services|coming soon|under construction)$/i,
+  // Defaults of site builders and project templates.
+  /^(my|your) ?(wordpress )?(site|website|blog|company)( title|[ \d-]*)$/i,
+  /^(untitled.*|document|site title|(react|vite|create next)( app| \+ .*))$/i,
+  // A bare domain name, a phone number or nothing.
+  /^(\S+\.(com|net|org|au|uk|ca|nz)|[\d\s()+.-]*)$/i,
+];
 const LEGAL_SUFFIX = /\b(inc|llc|ltd|limited|pty|corp|gmbh)\b/i;
 const IGNORED_KEY_PARTS =
   /\b(the|and|inc|llc|ltd|limited|pty|corp)\b|[^a-z\d]/g;
 
-const PREPOSITION = / (in|for|near|across|serving|since|with|you|your) /i;
+const SENTENCE_MARKER = / (in|for|near|across|serving|since|you|your) |\?/i;
+const LOCATION_SUFFIX = /( in | serving |, (?!inc|llc|ltd))[^&]*$/i;
 const LOWER_CASE_WORD = / (?!and\b|the\b)[a-z]{3}/;
 const SEARCH_PHRASE_START =
   /^(#1|24\/7|affordable|best|commercial|emergency|expert|licensed|local|premier|professional|quality|reliable|residential|top|trusted|your)\b/i;
+const SEARCH_PHRASE_END =
+  / (plumber|electrician|roofer|painter|contractor|specialist|expert)s?$/i;
 
 const COPYRIGHT_NOTICE =
   /(?:©|copyright)(?:©|copyright|\(c\)|(?:19|20)\d\d|by\b|[ ,.|–-]){0,20}([^\n]{0,100})/gi;
-const COPYRIGHT_SUFFIX = /[ ,.]*(all rights|\b(19|20)\d\d\b|\bABN\b).*|\.$/i;
+const COPYRIGHT_SUFFIX =
+  /[ ,.]*(all rights|proudly|powered by|\b(19|20)\d\d\b|\bABN\b).*|\.$/i;
 
 const getNameKey = text => normalizeText(text).replace(IGNORED_KEY_PARTS, '');
 
@@ -41,15 +53,17 @@ const splitSegments = text =>
     .replace(SYMBOLS, '')
     .split(SEGMENT_SEPARATOR)
     .map(segment =>
-      segment.replace(EDGE_PUNCTUATION, '').replace(WELCOME_PREFIX, ''),
+      segment.replace(EDGE_PUNCTUATION, '').replace(NAME_AFFIXES, ''),
     )
-    .filter(segment => !GENERIC_NAME.test(segment));
+    .filter(segment => !GENERIC_NAMES.some(pattern => pattern.test(segment)));
 
 const isTagline = segment =>
-  PREPOSITION.test(segment) || segment.split(' ').length > MAX_NAME_WORD_COUNT;
+  SENTENCE_MARKER.test(segment) ||
+  segment.split(' ').length > MAX_NAME_WORD_COUNT;
 
 const isSearchPhrase = segment =>
   SEARCH_PHRASE_START.test(segment) ||
+  SEARCH_PHRASE_END.test(segment) ||
   LOWER_CASE_WORD.test(segment) ||
   segment.includes(',') ||
   suggestTradeId(segment.split(' ')[0]) !== null;
@@ -69,6 +83,14 @@ const scoreSegment = (segment, {hostname, copyrightHolder}) =>
     [-2, isTagline(segment)],
   ].reduce((score, [weight, applies]) => (applies ? score + weight : score), 0);
 
+// "Acme Tiling in Leeds" is cut only if the page confirms "Acme Tiling".
+const removeLocation = (segment, {hostname, copyrightHolder}) => {
+  const name = segment.replace(LOCATION_SUFFIX, '');
+  const isConfirmed =
+    containsName(copyrightHolder, name) || isInHostname(name, hostname);
+  return isConfirmed && !isSearchPhrase(name) ? name : segment;
+};
+
 /** The evidence that findName requires of a segment. */
 export const MIN_NAME_SCORE = {
   declared: -Infinity,
@@ -83,6 +105,7 @@ export const MIN_NAME_SCORE = {
  */
 export const findName = (text, page, minScore) => {
   const [best] = splitSegments(text)
+    .map(segment => removeLocation(segment, page))
     .map(segment => ({segment, score: scoreSegment(segment, page)}))
     .filter(({score}) => score >= minScore)
     .sort((left, right) => right.score - left.score);

@@ -15,15 +15,16 @@ const NUMBER_FORMATS = [
   `1[38]00(?:${SEPARATOR}\\d){6}`,
 ];
 const NUMBER_IN_TEXT = new RegExp(
-  `(^|[^\\w+/=$£])(${NUMBER_FORMATS.join('|')})(?![\\w@]|/7)`,
+  `(^|[^\\w+/=#$£])(${NUMBER_FORMATS.join('|')})(?![\\w@]|/7)`,
   'g',
 );
 const DIALABLE_NUMBER = /^[\d +()./\u2010-\u2013-]+((ext\.?|x) ?\d+)?$/i;
 const DIGIT_COUNT = /^(13\d{4}|\d{7,15})$/;
 const PLACEHOLDER_DIGITS = /23456789|5551234567|(\d)\1{6}/;
+const DATE = /^\d\d[.-]\d\d[.-](19|20)\d\d/;
 
 const NON_PHONE_CAPTION =
-  /\b(f|fax|facsimile|abn|acn|vat|lic|licen[cs]e|reg|registration|company)\W*(no|number)?\W*$/i;
+  /(^|[^\w/])(f|fax|abn|acn|vat|lic|licen[cs]e|reg|registration|company(?= n)|e\.g)\W*(no|number)?\W*$/i;
 const AFTER_HOURS_CAPTION = /\b(after|out of)[ -]hours\W*$/i;
 const MOBILE_CAPTION = /\b(m|mob|mobile|cell)\W*$/i;
 // Australian and UK mobile ranges. North American numbers have none.
@@ -37,6 +38,9 @@ const getPhoneLabel = (digits, caption) => {
     ? 'Mobile'
     : 'Work';
 };
+
+const removeUnpairedParenthesis = number =>
+  /\(.*\)/.test(number) ? number : number.replace(/[()]/, '');
 
 /** Returns `{number, caption}` for each number of a known format in `text`. */
 export const findPhoneNumbers = text =>
@@ -54,13 +58,14 @@ export const createPhone = ({number, caption = ''}) => {
   if (
     !DIGIT_COUNT.test(digits) ||
     PLACEHOLDER_DIGITS.test(digits) ||
+    DATE.test(number) ||
     NON_PHONE_CAPTION.test(caption)
   ) {
     return null;
   }
   return {
     label: getPhoneLabel(digits, caption),
-    number: number.includes(')') ? number : number.replace('(', ''),
+    number: removeUnpairedParenthesis(number),
   };
 };
 

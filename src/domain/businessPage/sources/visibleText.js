@@ -7,21 +7,23 @@ import {createPhone, findPhoneNumbers} from '../fields/phones';
 
 const LEADING_PROPER_NOUN = /^[A-Z][\w'’-]*(?: (?:& |and )?[A-Z][\w'’-]*)*/;
 
+const {supported, confirmed} = MIN_NAME_SCORE;
+
 const findNameInText = page => {
-  const {heading, copyrightHolder, description} = page;
+  const {heading, copyrightHolder, description, hostname} = page;
   const subject = description.match(LEADING_PROPER_NOUN)?.[0] ?? '';
   return (
-    findName(
-      `${heading} | ${copyrightHolder}`,
-      page,
-      MIN_NAME_SCORE.supported,
-    ) ?? findName(subject, page, MIN_NAME_SCORE.confirmed)
+    findName(heading, page, confirmed) ??
+    // A notice may name the author of the theme, so it cannot confirm itself.
+    findName(copyrightHolder, {hostname, copyrightHolder: ''}, supported) ??
+    findName(subject, page, confirmed) ??
+    findName(heading, page, supported)
   );
 };
 
-/** Reads the text of the page, then its meta description. */
+/** Reads the text of the page, then its title and meta description. */
 export const readVisibleText = page => {
-  const text = `${page.text}\n${page.description}`;
+  const text = [page.text, page.title, page.description].join('\n');
   return {
     name: findNameInText(page),
     phones: findPhoneNumbers(text)
