@@ -53,6 +53,7 @@ export const parseBusinessPage = (html, url) => {
     email: getFirstValue('email'),
     website: getFirstValue('website') ?? website,
     address: getFirstValue('address'),
+    // A specific schema type outranks keywords; a generic type comes last.
     tradeId:
       getFirstValue('declaredTradeId') ??
       suggestTradeId(name ?? '') ??

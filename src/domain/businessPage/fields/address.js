@@ -5,6 +5,7 @@ import {AUSTRALIAN_STATES, CANADIAN_PROVINCES, US_STATES} from './regions';
 const MAX_ADDRESS_LENGTH = 140;
 const MAX_POSTCODE_COUNT = 10;
 
+// Regular expression fragments. Every repetition is bounded, so searches are linear.
 const REGION = `(?:${AUSTRALIAN_STATES}|${CANADIAN_PROVINCES}|${US_STATES})`;
 const SEPARATOR = '(?:[.,]{0,2}\\s|,| [|·•–-] )';
 const WORD = "(?:(?:St|Mt|Ft)\\.|[A-ZÀ-Þ][A-Za-zÀ-ÿ'’-]{1,24})";

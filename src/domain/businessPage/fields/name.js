@@ -57,10 +57,12 @@ const splitSegments = text =>
     )
     .filter(segment => !GENERIC_NAMES.some(pattern => pattern.test(segment)));
 
+// "Plumbers in Leeds"
 const isTagline = segment =>
   SENTENCE_MARKER.test(segment) ||
   segment.split(' ').length > MAX_NAME_WORD_COUNT;
 
+// "Emergency Plumbing", "Leeds Plumber". A real name can also have this form.
 const isSearchPhrase = segment =>
   SEARCH_PHRASE_START.test(segment) ||
   SEARCH_PHRASE_END.test(segment) ||
@@ -68,6 +70,7 @@ const isSearchPhrase = segment =>
   segment.includes(',') ||
   suggestTradeId(segment.split(' ')[0]) !== null;
 
+// A host name may spell out the "&" that a name key omits.
 const isInHostname = (segment, hostname) =>
   [hostname, hostname.replace(/and/g, '')].some(text =>
     containsName(text, segment),
@@ -93,9 +96,13 @@ const removeLocation = (segment, {hostname, copyrightHolder}) => {
 
 /** The evidence that findName requires of a segment. */
 export const MIN_NAME_SCORE = {
+  // The source states that the text is a name.
   declared: -Infinity,
+  // The text does not read as a tagline.
   plausible: 0,
+  // The text has at least a trade keyword or a legal suffix.
   supported: 1,
+  // As strong as a match in the host name or the copyright notice.
   confirmed: 3,
 };
 
