@@ -7,6 +7,7 @@ const createProject = ({displayName, platform, directories, ...options}) => ({
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
   testMatch: directories.map(name => `<rootDir>/test/${name}/**/*.test.js`),
   testEnvironment: '<rootDir>/test/support/TimeZoneEnvironment.js',
+  setupFilesAfterEnv: ['<rootDir>/test/support/app/failOnConsole.js'],
   haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native[^/]*|@react-navigation|@shopify/flash-list|@reduxjs|@notifee|@dr.pogodin|react-redux|immer)/)',
@@ -23,6 +24,7 @@ const createPlatformProject = platform =>
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
       '@shopify/flash-list/jestSetup',
+      '<rootDir>/test/support/app/mockNativeViews.js',
     ],
     // The compiled build mixes worklet and non-worklet gesture callbacks.
     moduleNameMapper: {

@@ -3,6 +3,7 @@
 export {nativeStorage} from './asyncStorage';
 export {nativeClipboard} from './clipboard';
 export {nativeContacts} from './contacts';
+export {nativeDateTimePicker} from './dateTimePicker';
 export {nativePicker} from './documentPicker';
 export {nativeFileSystem} from './fileSystem';
 export {nativeHaptics} from './haptics';

@@ -1,0 +1,7 @@
+export * from './renderApp';
+export * from './flows';
+export * from './interactions';
+export * from './queries';
+export * from './records';
+export * from './systemEvents';
+export * from './timers';
