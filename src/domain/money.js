@@ -1,4 +1,6 @@
+import {parseDigits} from 'libphonenumber-js/min';
 import {MAX_COST_CENTS} from './limits';
+import {removeInvisibleCharacters} from './text';
 
 const CURRENCY_CODE = '(?:AUD|CAD|EUR|GBP|NZD|USD)';
 const CURRENCY_SIGN = '(?:(?:A|AU|C|CA|NZ|US)?\\$|[€£¥₹])';
@@ -15,11 +17,25 @@ const AMOUNT_FORMATS = [
   /^([1-9]\d{0,2}(?:\.\d{3}){2,})$/, // 1.250.000
 ];
 
+// Arabic and Persian decimal keypads type these digits and this separator.
+const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]+/g;
+const ARABIC_DECIMAL_SEPARATOR = '\u066b';
+// NFKC would turn the price "12⁹⁹" into 1299.
+const SUPERSCRIPT_DIGIT = /[⁰¹²³⁴-⁹]/;
+
+const normalizeAmount = text =>
+  removeInvisibleCharacters(text)
+    .normalize('NFKC')
+    .replace(ARABIC_DIGITS, digits => parseDigits(digits))
+    .replace(ARABIC_DECIMAL_SEPARATOR, '.')
+    .trim()
+    .replace(CURRENCY_AFFIXES, '');
+
 /** Returns `text` as integer cents of any size, or null if it is not an amount. */
 export const parseAmountCents = text => {
-  const amount = text.normalize('NFKC').trim().replace(CURRENCY_AFFIXES, '');
+  const amount = normalizeAmount(text);
   const format = AMOUNT_FORMATS.find(pattern => pattern.test(amount));
-  if (!format || !/\d/.test(amount)) {
+  if (!format || !/\d/.test(amount) || SUPERSCRIPT_DIGIT.test(text)) {
     return null;
   }
   const [, units, decimals = ''] = amount.match(format);

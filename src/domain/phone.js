@@ -14,18 +14,24 @@ const LEADING_PLUS = /^[^\d]*[+＋]/;
 // The exit codes of Australia, North America and most other countries.
 const EXIT_CODE = /^(0011|011|00)/;
 const EXTENSION = /(?:ext\.?|extension|x|[#,;])\s*\d{1,6}#?$/i;
+// After eight digits, a word, a bracket or a spaced slash starts a remark or a
+// second number: "0400 000 111 (after 5pm)".
+const NUMBER_BEFORE_REMARK = /^((?:\D*\d){8}.*?)(?:[a-z(#,;]| \/)/i;
+// "(0)" marks a trunk prefix that is omitted after a calling code.
+const OPTIONAL_TRUNK_PREFIX = /(\d\D*)\(0\)/;
 const SUFFIX_LENGTH = 6;
 
 /** Returns the digits of `number` as ASCII, whatever script they were typed in. */
 export const getPhoneDigits = number => parseDigits(number);
 
-/** Returns the digits of `number` without its extension, keeping a leading plus. */
+/** Returns the digits of `number` without an extension or remark, keeping a leading plus. */
 export const getDialString = number => {
-  const mainNumber = number.replace(EXTENSION, '');
-  // "(0)" marks a trunk prefix that is omitted after a calling code.
-  return LEADING_PLUS.test(mainNumber)
-    ? `+${getPhoneDigits(mainNumber.replace('(0)', ''))}`
-    : getPhoneDigits(mainNumber);
+  const mainNumber =
+    NUMBER_BEFORE_REMARK.exec(number)?.[1] ?? number.replace(EXTENSION, '');
+  const digits = getPhoneDigits(
+    mainNumber.replace(OPTIONAL_TRUNK_PREFIX, '$1'),
+  );
+  return LEADING_PLUS.test(mainNumber) ? `+${digits}` : digits;
 };
 
 /** Returns the digits after "+<calling code>", or null if `number` has no such prefix. */
@@ -45,13 +51,13 @@ export const getPhoneSuffix = number =>
   getPhoneDigits(number).slice(-SUFFIX_LENGTH);
 
 const parseInternationalNumber = number => {
-  const digits = getPhoneDigits(number);
-  if (LEADING_PLUS.test(number)) {
-    return parsePhoneNumberFromString(`+${digits}`);
+  const dialString = getDialString(number);
+  if (dialString.startsWith('+')) {
+    return parsePhoneNumberFromString(dialString);
   }
   // Without a plus, the leading digits are a calling code only if the rest is valid.
   const parsed = parsePhoneNumberFromString(
-    `+${digits.replace(EXIT_CODE, '')}`,
+    `+${dialString.replace(EXIT_CODE, '')}`,
   );
   return parsed?.isValid() ? parsed : undefined;
 };

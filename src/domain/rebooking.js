@@ -21,6 +21,10 @@ export const REMINDER_SUGGESTIONS = [
 const buildRebookTitle = subject =>
   truncateText(`Rebook ${subject}`, MAX_LENGTH.title);
 
+/** A job and a reminder are about the same work when their keys are equal. */
+const getWorkKey = ({title}) =>
+  normalizeText(buildRebookTitle(title.replace(REBOOK_PREFIX, '')));
+
 const buildDueAt = (localDate, hour) =>
   `${localDate}T${String(hour).padStart(2, '0')}:00:00`;
 
@@ -58,9 +62,7 @@ export const chooseJobFollowUp = (job, reminders, now) => {
     reminders.filter(reminder => reminder.tradieId === job.tradieId),
     now,
   );
-  const isSameWork = reminder =>
-    normalizeText(draftJobFromReminder(reminder).title) ===
-    normalizeText(job.title);
+  const isSameWork = reminder => getWorkKey(reminder) === getWorkKey(job);
 
   if (upcoming.some(isSameWork) && !overdue.some(isSameWork)) {
     return {type: 'none'};

@@ -10,13 +10,15 @@ const SNOOZE_DAYS = 7;
 
 export const getDayOfMonth = dueAt => parseISO(dueAt).getDate();
 
+export const getRepeatDayOfMonth = ({repeatDayOfMonth, dueAt}) =>
+  repeatDayOfMonth ?? getDayOfMonth(dueAt);
+
 export const hasPassed = (dueAt, now) => dueAt <= toLocalDateTime(now);
 
 /** Returns the first occurrence after both `dueAt` and `now`. `repeat` is not 'none'. */
-export const getNextOccurrence = (
-  {dueAt, repeat, repeatDayOfMonth = getDayOfMonth(dueAt)},
-  now,
-) => {
+export const getNextOccurrence = (reminder, now) => {
+  const {dueAt, repeat} = reminder;
+  const repeatDayOfMonth = getRepeatDayOfMonth(reminder);
   let occurrence = dueAt;
   do {
     const month = addMonths(parseISO(occurrence), REPEAT_MONTHS[repeat]);
@@ -28,9 +30,15 @@ export const getNextOccurrence = (
 
 export const completeReminder = (reminder, now) => {
   const updatedAt = now.toISOString();
-  return reminder.repeat === 'none'
-    ? {...reminder, status: 'done', updatedAt}
-    : {...reminder, dueAt: getNextOccurrence(reminder, now), updatedAt};
+  if (reminder.repeat === 'none') {
+    return {...reminder, status: 'done', updatedAt};
+  }
+  return {
+    ...reminder,
+    dueAt: getNextOccurrence(reminder, now),
+    repeatDayOfMonth: getRepeatDayOfMonth(reminder),
+    updatedAt,
+  };
 };
 
 export const snoozeReminder = (reminder, now) => {

@@ -1,6 +1,10 @@
 import {COLLECTION_NAMES} from './collections';
 import {jobSchema} from './schemas/job';
-import {reminderSchema} from './schemas/reminder';
+import {
+  REMINDER_REPEATS,
+  REMINDER_STATUSES,
+  reminderSchema,
+} from './schemas/reminder';
 import {SCHEMA_VERSION, settingsSchema} from './schemas/settings';
 import {tradeSchema} from './schemas/trade';
 import {tradieSchema} from './schemas/tradie';
@@ -18,11 +22,19 @@ export class NewerSchemaError extends Error {
 // with the shape that this version writes is used as stored; any other goes
 // through its schema, which fills in the defaults or throws.
 
+const isOptionalText = value => value === null || typeof value === 'string';
+
 const hasTradieShape = tradie =>
   typeof tradie.id === 'string' &&
   typeof tradie.name === 'string' &&
   typeof tradie.notes === 'string' &&
+  typeof tradie.createdAt === 'string' &&
+  typeof tradie.updatedAt === 'string' &&
   typeof tradie.isFavourite === 'boolean' &&
+  isOptionalText(tradie.businessName) &&
+  isOptionalText(tradie.email) &&
+  isOptionalText(tradie.website) &&
+  isOptionalText(tradie.address) &&
   Array.isArray(tradie.tradeIds) &&
   Array.isArray(tradie.phones) &&
   tradie.phones.every(phone => typeof phone.number === 'string');
@@ -31,20 +43,25 @@ const hasJobShape = job =>
   typeof job.id === 'string' &&
   typeof job.date === 'string' &&
   typeof job.title === 'string' &&
+  typeof job.createdAt === 'string' &&
   typeof job.updatedAt === 'string' &&
   (job.rating === null || typeof job.rating === 'number') &&
   (job.costCents === null || typeof job.costCents === 'number') &&
-  (job.siteName === null || typeof job.siteName === 'string') &&
-  (job.warrantyEndDate === null || typeof job.warrantyEndDate === 'string');
+  isOptionalText(job.description) &&
+  isOptionalText(job.qualityNote) &&
+  isOptionalText(job.siteName) &&
+  isOptionalText(job.warrantyEndDate);
 
 const hasReminderShape = reminder =>
   typeof reminder.id === 'string' &&
   typeof reminder.title === 'string' &&
   typeof reminder.dueAt === 'string' &&
-  typeof reminder.repeat === 'string' &&
-  typeof reminder.status === 'string' &&
   typeof reminder.repeatDayOfMonth === 'number' &&
-  typeof reminder.updatedAt === 'string';
+  typeof reminder.createdAt === 'string' &&
+  typeof reminder.updatedAt === 'string' &&
+  isOptionalText(reminder.tradieId) &&
+  REMINDER_REPEATS.includes(reminder.repeat) &&
+  REMINDER_STATUSES.includes(reminder.status);
 
 const parseRecords = (text, schema, hasShape) =>
   JSON.parse(text).map(record =>
@@ -63,16 +80,21 @@ const assertReferences = ({tradies, trades, jobs, reminders}) => {
   }
 };
 
+/** Throws NewerSchemaError if a later format wrote `settingsText`, which may be null. */
+export const assertSupportedSettings = settingsText => {
+  const schemaVersion = JSON.parse(settingsText)?.schemaVersion;
+  if (schemaVersion > SCHEMA_VERSION) {
+    throw new NewerSchemaError(schemaVersion);
+  }
+};
+
 /**
  * Returns the collections in `documents`, a JSON text per collection name.
  * Throws NewerSchemaError for a later format, and another error if any
  * document is null or corrupt.
  */
 export const parseStoredDocuments = documents => {
-  const settings = JSON.parse(documents.settings);
-  if (settings?.schemaVersion > SCHEMA_VERSION) {
-    throw new NewerSchemaError(settings.schemaVersion);
-  }
+  assertSupportedSettings(documents.settings);
   const missingName = COLLECTION_NAMES.find(name => documents[name] === null);
   if (missingName) {
     throw new Error(`Stored document "${missingName}" is missing`);
@@ -86,7 +108,7 @@ export const parseStoredDocuments = documents => {
       reminderSchema,
       hasReminderShape,
     ),
-    settings: settingsSchema.parse(settings),
+    settings: settingsSchema.parse(JSON.parse(documents.settings)),
   };
   assertReferences(collections);
   return collections;

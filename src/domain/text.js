@@ -1,6 +1,7 @@
 const NON_ASCII = /[\u0080-\uffff]/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const APOSTROPHES = /['`´‘’ʻʼ′]/g;
+const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]/g;
 const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
 // These letters have no Unicode decomposition to a base letter.
@@ -27,11 +28,17 @@ export const normalizeText = text => {
   if (!NON_ASCII.test(lowerCaseText)) {
     return lowerCaseText;
   }
+  // Decomposition can produce capitals, as from the styled letters of "𝐒𝐚𝐦".
   return lowerCaseText
     .normalize('NFKD')
+    .toLowerCase()
     .replace(COMBINING_MARKS, '')
     .replace(UNDECOMPOSED_LETTERS, letter => BASE_LETTERS[letter]);
 };
+
+/** Messaging apps put zero-width and direction marks around copied text. */
+export const removeInvisibleCharacters = text =>
+  text.replace(INVISIBLE_CHARACTERS, '');
 
 export const collapseWhitespace = text => text.replace(/\s+/g, ' ').trim();
 

@@ -1,10 +1,9 @@
 import {URL} from 'react-native-url-polyfill';
+import {removeInvisibleCharacters} from './text';
 
 const SCHEME = /^[a-z][a-z\d+.-]*:\/\//i;
 const HTTP_SCHEME = /^https?:\/\/(?!\/)/i;
 const HOSTNAME_LABEL = /^[\w\u00a1-\uffff-]+$/;
-// Messaging apps put zero-width and direction marks around copied links.
-const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]/g;
 
 const isValidHostname = hostname => {
   const labels = hostname.replace(/\.$/, '').split('.');
@@ -28,7 +27,7 @@ const isValidHttpUrl = text => {
  * becomes https://; the remainder stays as typed.
  */
 export const normalizeWebsiteUrl = text => {
-  const address = text.replace(INVISIBLE_CHARACTERS, '').trim();
+  const address = removeInvisibleCharacters(text).trim();
   // Android matches URL schemes case-sensitively.
   const url = SCHEME.test(address)
     ? address.replace(SCHEME, scheme => scheme.toLowerCase())

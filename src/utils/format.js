@@ -67,7 +67,8 @@ export const formatTimeSince = (timestamp, now) => {
 
 export const formatInitials = name => {
   const initials = name
-    .split(/[\s("'+-]+/)
+    .split(/[\s("“+-]+/)
+    .map(word => word.replace(/^['‘]+/, ''))
     .filter(Boolean)
     .map(word => [...word][0]);
   const lastInitial = initials.length > 1 ? initials[initials.length - 1] : '';

@@ -1,17 +1,21 @@
-const BATCH_SIZE = 200;
+// A duration rather than a count, so that a batch fits in a frame on any phone.
+const BATCH_DURATION_MS = 6;
 
 /** Calls `visit` for each item, yielding between batches. Returns a cancel function. */
 export const forEachInBatches = (items, visit) => {
+  let index = 0;
   let timer;
-  const scheduleBatch = start => {
-    if (start < items.length) {
-      timer = setTimeout(() => {
-        items.slice(start, start + BATCH_SIZE).forEach(item => visit(item));
-        scheduleBatch(start + BATCH_SIZE);
-      });
+  const runBatch = () => {
+    const deadline = Date.now() + BATCH_DURATION_MS;
+    while (index < items.length && Date.now() < deadline) {
+      visit(items[index]);
+      index += 1;
+    }
+    if (index < items.length) {
+      timer = setTimeout(runBatch);
     }
   };
-  scheduleBatch(0);
+  timer = setTimeout(runBatch);
   return () => clearTimeout(timer);
 };
 

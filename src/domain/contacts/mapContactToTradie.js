@@ -65,7 +65,7 @@ const formatAddress = ({
 }) => {
   const locality = joinParts([city, region || state, postCode], ' ');
   const text = readText(formattedAddress)
-    ? formattedAddress
+    ? String(formattedAddress)
     : `${street ?? ''}\n${locality}`;
   return joinParts(text.split(/,?\s*\n/), ', ');
 };
@@ -81,14 +81,9 @@ export const mapContactToTradie = contact => {
   const company = readText(contact.company);
   const phones = readPhones(contact);
   const email = readEmail(contact);
-  const name =
-    readPersonName(contact) ||
-    company ||
-    phones[0]?.number ||
-    email ||
-    'No name';
+  const name = readPersonName(contact) || company || phones[0]?.number || email;
   return {
-    name: truncateText(name, MAX_LENGTH.name),
+    name: truncateText(name ?? '', MAX_LENGTH.name) || 'No name',
     businessName: truncateText(company, MAX_LENGTH.businessName) || null,
     tradeIds: [],
     phones,
@@ -96,7 +91,7 @@ export const mapContactToTradie = contact => {
     website: readWebsite(contact),
     address: truncateText(readAddress(contact), MAX_LENGTH.address) || null,
     // Only Android records have a note; iOS requires an entitlement to read it.
-    notes: truncateText((contact.note ?? '').trim(), MAX_LENGTH.notes),
+    notes: truncateText(String(contact.note ?? '').trim(), MAX_LENGTH.notes),
     sourceType: 'contacts',
     sourceContactId: readText(contact.recordID) || null,
   };

@@ -2,12 +2,22 @@ import {parseISO} from 'date-fns/parseISO';
 import {z} from 'zod';
 import {toLocalDateTime} from '../dates';
 import {MAX_LENGTH} from '../limits';
+import {getRepeatDayOfMonth} from '../recurrence';
 import {
   createOptional,
   createRequiredText,
   idSchema,
   timestampSchema,
 } from './fields';
+
+export const REMINDER_REPEATS = [
+  'none',
+  'monthly',
+  'quarterly',
+  'sixMonthly',
+  'yearly',
+];
+export const REMINDER_STATUSES = ['upcoming', 'done'];
 
 const LOCAL_DATE_TIME = /T\d\d:\d\d:\d\d$/;
 
@@ -24,7 +34,7 @@ export const reminderFieldsSchema = z.object({
   title: createRequiredText(MAX_LENGTH.title, 'Title is required'),
   tradieId: createOptional(idSchema),
   dueAt: dueAtSchema,
-  repeat: z.enum(['none', 'monthly', 'quarterly', 'sixMonthly', 'yearly']),
+  repeat: z.enum(REMINDER_REPEATS),
 });
 
 export const reminderSchema = z
@@ -32,13 +42,12 @@ export const reminderSchema = z
     id: idSchema,
     ...reminderFieldsSchema.shape,
     repeatDayOfMonth: createOptional(z.int().min(1).max(31)),
-    status: z.enum(['upcoming', 'done']),
+    status: z.enum(REMINDER_STATUSES),
     createdAt: timestampSchema,
     updatedAt: createOptional(timestampSchema),
   })
   .transform(reminder => ({
     ...reminder,
-    repeatDayOfMonth:
-      reminder.repeatDayOfMonth ?? parseISO(reminder.dueAt).getDate(),
+    repeatDayOfMonth: getRepeatDayOfMonth(reminder),
     updatedAt: reminder.updatedAt ?? reminder.createdAt,
   }));

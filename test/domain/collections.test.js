@@ -1,0 +1,75 @@
+import {
+  buildCollections,
+  buildReminder,
+  buildTrade,
+  buildTradie,
+} from '~dev/samples/builders';
+import {
+  createInitialCollections,
+  groupBy,
+  hasUserRecords,
+  indexById,
+} from '~domain/collections';
+
+describe('createInitialCollections', () => {
+  it('has the built-in trades in order', () => {
+    expect(createInitialCollections().trades.map(({name}) => name)).toEqual([
+      'Plumber',
+      'Electrician',
+      'Builder',
+      'Carpenter',
+      'Painter',
+      'Tiler',
+      'Roofer',
+      'Landscaper',
+      'Air-conditioning',
+      'Pest control',
+      'Cleaner',
+      'Handyman',
+      'Locksmith',
+      'Other',
+    ]);
+  });
+
+  it('has the default settings', () => {
+    expect(createInitialCollections().settings).toEqual({
+      schemaVersion: 1,
+      currencySymbol: '$',
+      defaultReminderHour: 9,
+      lastExportedAt: null,
+      backupPromptDismissedAt: null,
+      hasSeenHibernationNotice: false,
+    });
+  });
+});
+
+describe('hasUserRecords', () => {
+  it.each([
+    ['a new installation', {}, false],
+    ['changed settings', {settings: {currencySymbol: '£'}}, false],
+    ['a tradie', {tradies: [buildTradie()]}, true],
+    ['a reminder', {reminders: [buildReminder()]}, true],
+    ['a custom trade', {customTrades: [buildTrade()]}, true],
+  ])('classifies %s', (_, records, expected) => {
+    expect(hasUserRecords(buildCollections(records))).toBe(expected);
+  });
+});
+
+describe('indexById', () => {
+  it('maps each id to its record', () => {
+    const record = {id: '__proto__'};
+
+    expect([...indexById([record])]).toEqual([['__proto__', record]]);
+  });
+});
+
+describe('groupBy', () => {
+  it('keeps the order of keys and of items', () => {
+    const groups = groupBy(['b1', 'a1', 'b2'], item => item[0]);
+
+    expect([...groups]).toEqual([
+      ['b', ['b1', 'b2']],
+      ['a', ['a1']],
+    ]);
+  });
+});

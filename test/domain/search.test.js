@@ -1,0 +1,42 @@
+import {buildSearchText, extractExcerpt, filterByQuery} from '~domain/search';
+
+describe('filterByQuery', () => {
+  const items = ['sam reed', 'jo reed', 'sam walsh'];
+  const searchItems = query => filterByQuery(items, query, item => item);
+
+  it.each(['', '  '])('returns the same array for %j', query => {
+    expect(searchItems(query)).toBe(items);
+  });
+
+  it.each([
+    ['sam', ['sam reed', 'sam walsh']],
+    ['reed sam', ['sam reed']],
+    ['jo walsh', []],
+    ['+', items],
+    ['[a-z]*', []],
+  ])('keeps the items that have every word of %j', (query, expected) => {
+    expect(searchItems(query)).toEqual(expected);
+  });
+});
+
+describe('buildSearchText', () => {
+  it('separates the values and omits nulls', () => {
+    expect(buildSearchText(['Zoë', null, 'Ryde'])).toBe('zoe\n\nryde');
+  });
+});
+
+describe('extractExcerpt', () => {
+  it.each([
+    ['Has the side gate key', 'gate', 'Has the side gate key'],
+    ['He has the old side gate key', 'gate', '…the old side gate key'],
+    ['Tidy.\n\nMet at the café', 'cafe', '…Met at the café'],
+  ])('starts %j just before %s', (text, term, expected) => {
+    expect(extractExcerpt(text, [term])).toBe(expected);
+  });
+
+  it('ends after 24 words', () => {
+    const text = `gate${' word'.repeat(40)}`;
+
+    expect(extractExcerpt(text, ['gate'])).toBe(`gate${' word'.repeat(23)}…`);
+  });
+});
