@@ -7,6 +7,8 @@ import {BUILT_IN_TRADES, getTradeNameKey} from '~domain/trades';
 // Records are generated without the schemas, so that a schema which drops or
 // alters a value fails a round trip.
 
+const SEED = Number(process.env.PROPERTY_SEED ?? 20270109);
+
 const TEXT_FRAGMENTS = [
   'Sam Reed',
   'Zoë Núñez',
@@ -33,7 +35,8 @@ const TIMESTAMPS = [
   '2027-01-09T08:30:00.001Z',
 ];
 
-const createText = maxLength =>
+/** Trimmed text with emoji, right-to-left scripts, markup and control characters. */
+export const createText = maxLength =>
   fc
     .string({unit: fc.constantFrom(...TEXT_FRAGMENTS), minLength: 1})
     .map(text => truncateText(text.trim(), maxLength))
@@ -159,4 +162,7 @@ export const collectionsArbitrary = customTrades.chain(trades =>
 
 /** Checks `fc.property(...args)` with a fixed seed, so that a failure is reproducible. */
 export const assertProperty = (...args) =>
-  fc.assert(fc.property(...args), {seed: 20270109, numRuns: 200});
+  fc.assert(fc.property(...args), {seed: SEED, numRuns: 200});
+
+export const assertAsyncProperty = (...args) =>
+  fc.assert(fc.asyncProperty(...args), {seed: SEED, numRuns: 60});

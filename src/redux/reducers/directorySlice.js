@@ -1,5 +1,10 @@
 import {createSlice, isAnyOf} from '@reduxjs/toolkit';
-import {addTradies, deleteTrade, replaceCollections} from '../actions';
+import {
+  addTradies,
+  deleteTrade,
+  mergeBackup,
+  replaceCollections,
+} from '../actions';
 
 const clearQueryAndFilter = state => {
   state.query = '';
@@ -28,7 +33,10 @@ const directorySlice = createSlice({
         state.tradeFilter = state.tradeFilter.filter(id => id !== payload.id);
       })
       // An earlier search or filter must not hide tradies that were just added.
-      .addMatcher(isAnyOf(addTradies, replaceCollections), clearQueryAndFilter),
+      .addMatcher(
+        isAnyOf(addTradies, mergeBackup, replaceCollections),
+        clearQueryAndFilter,
+      ),
   selectors: {
     selectQuery: state => state.query,
     selectTradeFilter: state => state.tradeFilter,

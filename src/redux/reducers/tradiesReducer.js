@@ -8,14 +8,22 @@ const TRADIE_DEFAULTS = {
   sourceUrl: null,
 };
 
-const removeTrade = (tradie, tradeId, updatedAt) =>
-  tradie.tradeIds.includes(tradeId)
-    ? {
-        ...tradie,
-        tradeIds: tradie.tradeIds.filter(id => id !== tradeId),
-        updatedAt,
-      }
-    : tradie;
+/** Returns `tradies` itself when none has the trade, so the collection is not written. */
+const removeTrade = (tradies, tradeId, updatedAt) => {
+  const hasTrade = tradie => tradie.tradeIds.includes(tradeId);
+  if (!tradies.some(hasTrade)) {
+    return tradies;
+  }
+  return tradies.map(tradie =>
+    hasTrade(tradie)
+      ? {
+          ...tradie,
+          tradeIds: tradie.tradeIds.filter(id => id !== tradeId),
+          updatedAt,
+        }
+      : tradie,
+  );
+};
 
 const tradiesReducer = (tradies = [], action) => {
   const {type, payload, meta} = action;
@@ -34,9 +42,7 @@ const tradiesReducer = (tradies = [], action) => {
     case deleteTradie.type:
       return removeRecords(tradies, tradie => tradie.id === payload.id);
     case deleteTrade.type:
-      return tradies.map(tradie =>
-        removeTrade(tradie, payload.id, meta.timestamp),
-      );
+      return removeTrade(tradies, payload.id, meta.timestamp);
     default:
       return tradies;
   }

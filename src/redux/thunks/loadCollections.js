@@ -1,5 +1,9 @@
 import {COLLECTION_NAMES} from '~domain/collections';
-import {NewerSchemaError, parseStoredDocuments} from '~domain/storedDocuments';
+import {
+  assertSupportedSettings,
+  NewerSchemaError,
+  parseStoredDocuments,
+} from '~domain/storedDocuments';
 import {replaceCollections} from '../actions';
 import {setStorageStatus} from '../reducers/storageSlice';
 import {syncNotifications} from './notifications';
@@ -20,7 +24,11 @@ export const loadCollections =
   (dispatch, getState, {services, writeQueue}) =>
     writeQueue.enqueue(async () => {
       try {
-        const documents = await readAllDocuments(services.storage.readDocument);
+        const {readDocument} = services.storage;
+        // The other documents of a later format may be unreadable, and must not
+        // be reported as damage that the user can erase.
+        assertSupportedSettings(await readDocument('settings'));
+        const documents = await readAllDocuments(readDocument);
         if (Object.values(documents).every(text => text === null)) {
           dispatch(setStorageStatus('empty'));
         } else {
