@@ -1,6 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
 import {useEffect, useRef} from 'react';
 import useContentPadding from '~hooks/useContentPadding';
+import ListCell from './ListCell';
 
 // When enabled, clearing a filter can leave rows above the viewport.
 const DISABLED_POSITION_TRACKING = {disabled: true};
@@ -17,6 +18,7 @@ const List = ({scrollResetKey, contentContainerStyle, ...props}) => {
   return (
     <FlashList
       ref={listRef}
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={DISABLED_POSITION_TRACKING}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
