@@ -14,6 +14,7 @@ const sharedColors = {
   badge: '#DC2626',
   onSolid: WHITE,
   scrim: 'rgba(7, 16, 32, 0.62)',
+  shadow: 'rgba(7, 16, 32, 0.28)',
   transparent: 'transparent',
 };
 

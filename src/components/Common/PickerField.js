@@ -15,7 +15,6 @@ const PickerField = ({
   icon,
   value,
   placeholder,
-  numberOfLines,
   error,
   style,
   ref,
@@ -35,7 +34,6 @@ const PickerField = ({
           <Text
             variant="input"
             color={value ? 'text' : 'textSecondary'}
-            numberOfLines={numberOfLines}
             style={styles.value}>
             {value ?? placeholder}
           </Text>
@@ -47,7 +45,7 @@ const PickerField = ({
 };
 
 const styles = StyleSheet.create({
-  value: {flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm},
+  value: {flexGrow: 1, flexShrink: 1},
   chevron: {marginHorizontal: -SPACING.xs},
 });
 

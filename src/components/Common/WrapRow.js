@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import {SPACING} from '~theme/metrics';
 
-const WrapRow = ({gap = SPACING.sm, style, ...props}) => (
-  <View style={[styles.row, {gap}, style]} {...props} />
+const WrapRow = ({gap = SPACING.sm, rowGap = gap, style, ...props}) => (
+  <View style={[styles.row, {columnGap: gap, rowGap}, style]} {...props} />
 );
 
 const styles = StyleSheet.create({

@@ -28,6 +28,7 @@ const Toast = ({
 }) => {
   const {colors} = useTheme();
   const backgroundColor = isError ? colors.errorSolid : colors.toast;
+  const boxShadow = `0 6px 20px ${colors.shadow}`;
   useAnnouncement(message);
 
   const renderAction = ({label, onPress}) => {
@@ -52,7 +53,7 @@ const Toast = ({
         style={[styles.position, {bottom: bottomOffset + SPACING.md}]}>
         <Animated.View
           entering={ENTERING_ANIMATION}
-          style={[styles.toast, {backgroundColor}]}>
+          style={[styles.toast, {backgroundColor, boxShadow}]}>
           <Icon
             name={isError ? 'alert-circle-outline' : 'check-circle-outline'}
             color="onSolid"

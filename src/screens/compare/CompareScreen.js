@@ -1,63 +1,40 @@
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Button, Card, DividedCard, Text, Touchable} from '~components/Common';
+import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
+import {DividedCard, Text} from '~components/Common';
 import ScreenHeader from '~components/ScreenHeader';
-import TradieTile from '~components/Tradie/TradieTile';
 import ScreenLayout from '~containers/ScreenLayout';
 import ScrollContent from '~containers/ScrollContent';
 import {formatInteger} from '~domain/money';
 import useComparison from '~hooks/useComparison';
-import useHandOff from '~hooks/useHandOff';
 import useSettings from '~hooks/useSettings';
-import {ROUTES} from '~routes/routeNames';
-import {CARD_PADDING, SPACING} from '~theme/metrics';
-import {
-  formatCount,
-  formatShortMonth,
-  getDistinctBusinessName,
-} from '~utils/format';
+import {SPACING} from '~theme/metrics';
+import {formatCount, formatShortMonth} from '~utils/format';
+import CallFooter from './components/CallFooter';
+import ComparisonHeader from './components/ComparisonHeader';
 import ComparisonRow from './components/ComparisonRow';
 import RatingComparisonRow from './components/RatingComparisonRow';
 
-// With large text the table scrolls sideways instead of narrowing its columns.
 const MIN_COLUMN_WIDTH = 96;
+const COLUMN_WIDTH_PER_CHARACTER = 9;
 
-const CompareScreen = ({navigation, route}) => {
+const renderNote = note => (
+  <Text variant="secondary" numberOfLines={8}>
+    {note}
+  </Text>
+);
+
+const CompareScreen = ({route}) => {
   const columns = useComparison(route.params.tradieIds);
   const {formatCost} = useSettings();
-  const {callTradie} = useHandOff();
+  const {fontScale} = useWindowDimensions();
+  const tradies = columns.map(column => column.tradie);
+
+  // The table scrolls sideways rather than breaking an amount across lines.
+  const totalWidths = columns.map(
+    ({totalCostCents}) =>
+      formatCost(totalCostCents ?? 0).length * COLUMN_WIDTH_PER_CHARACTER,
+  );
   const width =
-    columns.length * MIN_COLUMN_WIDTH * useWindowDimensions().fontScale;
-
-  const renderTradie = ({tradie}) => (
-    <Touchable
-      key={tradie.id}
-      aria-label={`Open ${tradie.name}`}
-      onPress={() =>
-        navigation.navigate(ROUTES.tradieDetail, {tradieId: tradie.id})
-      }
-      style={styles.column}>
-      <TradieTile tradie={tradie} />
-      <Text variant="rowTitle" numberOfLines={3} style={styles.name}>
-        {tradie.name}
-      </Text>
-      <Text variant="caption" color="textSecondary" numberOfLines={2}>
-        {getDistinctBusinessName(tradie)}
-      </Text>
-    </Touchable>
-  );
-
-  const renderCallButton = ({tradie}) => (
-    <Button
-      key={tradie.id}
-      icon="phone"
-      label={tradie.name.split(' ')[0]}
-      aria-label={`Call ${tradie.name}`}
-      numberOfLines={1}
-      disabled={tradie.phones.length === 0}
-      onPress={() => callTradie(tradie)}
-      style={styles.call}
-    />
-  );
+    columns.length * Math.max(MIN_COLUMN_WIDTH, ...totalWidths) * fontScale;
 
   return (
     <ScreenLayout
@@ -69,15 +46,14 @@ const CompareScreen = ({navigation, route}) => {
             'tradie',
           )}, from your own records`}
         />
-      }>
+      }
+      footer={<CallFooter tradies={tradies} />}>
       <ScrollContent>
         <ScrollView
           horizontal
           alwaysBounceHorizontal={false}
           contentContainerStyle={[styles.table, {width}]}>
-          <Card style={[styles.columns, styles.tradies]}>
-            {columns.map(renderTradie)}
-          </Card>
+          <ComparisonHeader tradies={tradies} />
           <DividedCard>
             <RatingComparisonRow columns={columns} />
             <ComparisonRow
@@ -108,14 +84,9 @@ const CompareScreen = ({navigation, route}) => {
               label="Latest quality note"
               columns={columns}
               field="latestQualityNote"
-              renderValue={note => (
-                <Text variant="secondary" numberOfLines={8}>
-                  {note}
-                </Text>
-              )}
+              renderValue={renderNote}
             />
           </DividedCard>
-          <View style={styles.columns}>{columns.map(renderCallButton)}</View>
         </ScrollView>
       </ScrollContent>
     </ScreenLayout>
@@ -124,11 +95,6 @@ const CompareScreen = ({navigation, route}) => {
 
 const styles = StyleSheet.create({
   table: {flexDirection: 'column', flexGrow: 1, gap: SPACING.md},
-  columns: {flexDirection: 'row', gap: SPACING.sm},
-  column: {flex: 1},
-  tradies: {padding: CARD_PADDING},
-  name: {marginTop: SPACING.sm},
-  call: {flex: 1, gap: SPACING.xs, paddingHorizontal: SPACING.xs},
 });
 
 export default CompareScreen;

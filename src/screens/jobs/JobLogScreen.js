@@ -1,9 +1,4 @@
-import {
-  Button,
-  IconButton,
-  SearchField,
-  StateMessage,
-} from '~components/Common';
+import {Button, IconButton, StateMessage} from '~components/Common';
 import PegboardIllustration from '~components/PegboardIllustration';
 import ScreenHeader from '~components/ScreenHeader';
 import TradiePickerSheet from '~components/Tradie/TradiePickerSheet';
@@ -13,6 +8,7 @@ import {useOverlay} from '~context/OverlayContext';
 import useJobLog from '~hooks/useJobLog';
 import {ROUTES} from '~routes/routeNames';
 import JobLogList from './components/JobLogList';
+import JobLogSearchBar from './components/JobLogSearchBar';
 
 const JobLogScreen = ({navigation}) => {
   const {showSheet} = useOverlay();
@@ -41,13 +37,7 @@ const JobLogScreen = ({navigation}) => {
           onPress={handleAddPress}
         />
       }>
-      {jobLog.hasJobs && (
-        <SearchField
-          label="Search jobs"
-          value={jobLog.filters.query}
-          onChangeText={query => jobLog.updateFilters({query})}
-        />
-      )}
+      {jobLog.hasJobs && <JobLogSearchBar jobLog={jobLog} />}
     </ScreenHeader>
   );
 

@@ -9,8 +9,8 @@ import {ROUTES} from '~routes/routeNames';
 import DuplicateDialog from './components/DuplicateDialog';
 import TradieFields from './components/TradieFields';
 
-const hasDetails = ({name, phones, email, address}) =>
-  Boolean(name || email || address) || phones.length > 0;
+const hasDetails = ({name, phones, email, address, tradeIds}) =>
+  [name, phones, email, address, tradeIds].some(value => value?.length > 0);
 
 /**
  * Edits the tradie `tradieId`, or adds one starting from `draft`. A `sourceUrl`

@@ -1,14 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions} from 'react-native';
 import BrandHeader from '~components/BrandHeader';
-import {IconButton, SearchField} from '~components/Common';
+import {IconButton} from '~components/Common';
+import HeaderSearchRow from '~components/HeaderSearchRow';
 import MenuSheet from '~components/Overlay/MenuSheet';
 import {ADD_TRADIE_OPTIONS} from '~config/addTradieOptions';
 import {useOverlay} from '~context/OverlayContext';
 import useReminderGroups from '~hooks/useReminderGroups';
 import useTradeFilter from '~hooks/useTradeFilter';
 import {ROUTES} from '~routes/routeNames';
-import {NARROW_SCREEN_WIDTH, SPACING} from '~theme/metrics';
+import {NARROW_SCREEN_WIDTH} from '~theme/metrics';
 import {joinLabel} from '~utils/format';
 import TradeFilterSheet from './TradeFilterSheet';
 
@@ -62,18 +63,15 @@ const DirectoryHeader = ({directory}) => {
   return (
     <BrandHeader actions={links}>
       {hasTradies && (
-        <View style={styles.searchRow}>
-          <SearchField
-            label="Search tradies"
-            placeholder={
-              width / fontScale < NARROW_SCREEN_WIDTH
-                ? 'Search'
-                : 'Name, phone or notes'
-            }
-            value={directory.query}
-            onChangeText={directory.setQuery}
-            style={styles.search}
-          />
+        <HeaderSearchRow
+          label="Search tradies"
+          placeholder={
+            width / fontScale < NARROW_SCREEN_WIDTH
+              ? 'Search'
+              : 'Name, phone or notes'
+          }
+          value={directory.query}
+          onChangeText={directory.setQuery}>
           <IconButton
             variant="header"
             icon="tune-variant"
@@ -90,15 +88,10 @@ const DirectoryHeader = ({directory}) => {
             label="Add tradie"
             onPress={handleAddPress}
           />
-        </View>
+        </HeaderSearchRow>
       )}
     </BrandHeader>
   );
 };
-
-const styles = StyleSheet.create({
-  searchRow: {alignItems: 'center', flexDirection: 'row', gap: SPACING.sm},
-  search: {flex: 1},
-});
 
 export default DirectoryHeader;

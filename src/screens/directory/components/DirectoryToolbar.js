@@ -69,7 +69,7 @@ const DirectoryToolbar = ({directory, selection}) => {
           ))}
         </WrapRow>
       )}
-      <WrapRow gap={0} style={styles.toolbar}>
+      <WrapRow gap={SPACING.gutter} rowGap={0} style={styles.toolbar}>
         <Text
           variant="secondary"
           color="textSecondary"
@@ -97,7 +97,7 @@ const DirectoryToolbar = ({directory, selection}) => {
 
 const styles = StyleSheet.create({
   filters: {paddingTop: SPACING.md},
-  toolbar: {columnGap: SPACING.gutter, paddingHorizontal: 2},
+  toolbar: {paddingHorizontal: 2},
   count: {flexGrow: 1},
 });
 

@@ -30,7 +30,7 @@ const TradeTotals = ({tradeTotals}) => {
         style={styles.row}>
         <TradeTile tradeId={trade.id} size={38} />
         <View style={styles.details}>
-          <WrapRow gap={0} style={styles.labels}>
+          <WrapRow rowGap={0} style={styles.labels}>
             <Text variant="bodyMedium">{trade.name}</Text>
             <Text variant="bodyMedium">{formatCost(totalCents)}</Text>
           </WrapRow>
@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   details: {flex: 1, gap: SPACING.xs},
-  labels: {columnGap: SPACING.sm, justifyContent: 'space-between'},
+  labels: {justifyContent: 'space-between'},
   bar: {borderRadius: 3, height: 6, minWidth: 6},
 });
 

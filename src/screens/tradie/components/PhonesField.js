@@ -24,7 +24,7 @@ const PhoneRow = ({form, index, isHighlighted, onRemove}) => {
     control: form.control,
     name: `phones.${index}.label`,
   });
-  const labelStyle = useColumnStyle(104);
+  const labelStyle = useColumnStyle(108);
   const numberStyle = useColumnStyle(onRemove ? 200 : 160);
   const rowName = index === 0 ? 'Phone' : `Phone ${index + 1}`;
 
@@ -43,10 +43,9 @@ const PhoneRow = ({form, index, isHighlighted, onRemove}) => {
     <FieldRow gap={SPACING.sm}>
       <PickerField
         value={labelField.value}
-        numberOfLines={1}
         aria-label={`${rowName} type, ${labelField.value}`}
         onPress={handleLabelPress}
-        style={labelStyle}
+        style={[labelStyle, styles.label]}
       />
       <View style={[styles.number, numberStyle]}>
         <TextField
@@ -106,6 +105,7 @@ const PhonesField = ({form, highlightLabel}) => {
 };
 
 const styles = StyleSheet.create({
+  label: {flexGrow: 0},
   number: {flexDirection: 'row'},
   input: {flex: 1},
   remove: {marginRight: -SPACING.sm, marginTop: 2},

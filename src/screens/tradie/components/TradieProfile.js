@@ -34,6 +34,9 @@ const TradieProfile = ({tradie}) => {
   const [isNameHidden, setIsNameHidden] = useState(false);
   const gutters = {paddingLeft, paddingRight};
 
+  const openJobForm = () =>
+    navigation.navigate(ROUTES.jobForm, {draft: {tradieId: tradie.id}});
+
   const header = (
     <>
       <ProfileHero tradie={tradie} />
@@ -46,9 +49,7 @@ const TradieProfile = ({tradie}) => {
         <ProfileSectionHeading
           title="Job history"
           actionLabel="Add job"
-          onActionPress={() =>
-            navigation.navigate(ROUTES.jobForm, {draft: {tradieId: tradie.id}})
-          }
+          onActionPress={openJobForm}
         />
       </View>
     </>
@@ -87,7 +88,8 @@ const TradieProfile = ({tradie}) => {
               <ListRow
                 leading={<IconTile icon="clipboard-text-outline" size={40} />}
                 title="No jobs yet"
-                subtitle="Log what they did, what it cost and how it went."
+                subtitle="Log the work, its cost and your rating."
+                onPress={openJobForm}
               />
             </DividedCard>
           </View>

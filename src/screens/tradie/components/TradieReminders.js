@@ -29,6 +29,9 @@ const TradieReminders = ({tradie}) => {
   const {overdue, upcoming} = useReminderGroups(tradie.id);
   const reminders = [...overdue, ...upcoming];
 
+  const openReminderForm = () =>
+    navigation.navigate(ROUTES.reminderForm, {draft: {tradieId: tradie.id}});
+
   const renderReminder = reminder => {
     const {id, title, dueAt, repeat} = reminder;
     const isOverdue = overdue.includes(reminder);
@@ -71,11 +74,7 @@ const TradieReminders = ({tradie}) => {
       <ProfileSectionHeading
         title="Reminders"
         actionLabel="Add reminder"
-        onActionPress={() =>
-          navigation.navigate(ROUTES.reminderForm, {
-            draft: {tradieId: tradie.id},
-          })
-        }
+        onActionPress={openReminderForm}
       />
       {reminders.length > 0 ? (
         <View style={styles.list}>
@@ -88,6 +87,7 @@ const TradieReminders = ({tradie}) => {
             leading={<IconTile icon="bell-outline" size={40} />}
             title="No reminders"
             subtitle="Get a prompt when it is time to rebook."
+            onPress={openReminderForm}
           />
         </DividedCard>
       )}
