@@ -17,6 +17,7 @@ const resolveRequest = (context, moduleName, platform) =>
 
 const previewConfig = mergeConfig(phoneConfig, {
   server: {port: PORT},
+  watchFolders: [phoneConfig.projectRoot],
   resolver: {platforms: ['web'], resolveRequest},
   transformer: {
     assetRegistryPath: 'react-native-web/dist/cjs/modules/AssetRegistry',

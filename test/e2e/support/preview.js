@@ -31,8 +31,6 @@ const createPreview = page => {
     pressRadio: name => getTopControl('radio', name).click(),
     fillField: (name, text) => getTopControl('textbox', name).fill(text),
     fillSearch: text => page.getByRole('searchbox').last().fill(text),
-    waitForOverlayToClose: () =>
-      expect(page.getByRole('dialog')).toHaveCount(0),
     swipeLeft: async name => {
       const {x, y, width, height} = await getTopControl(
         'button',
