@@ -1,5 +1,5 @@
 import {useRef} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {FormScrollContext} from '~context/FormScrollContext';
 import useContentPadding from '~hooks/useContentPadding';
@@ -12,6 +12,7 @@ const KEYBOARD_CLEARANCE = 124;
 const ScrollContent = ({gap = SPACING.md, children}) => {
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
+  const {fontScale} = useWindowDimensions();
   const contentPadding = useContentPadding();
 
   const scrollToView = view =>
@@ -22,7 +23,7 @@ const ScrollContent = ({gap = SPACING.md, children}) => {
   return (
     <KeyboardAwareScrollView
       ref={scrollRef}
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={KEYBOARD_CLEARANCE * Math.max(1, fontScale)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentPadding}>
       <View ref={contentRef} style={{gap}}>

@@ -10,7 +10,13 @@ const Footnote = ({
   children,
 }) => (
   <View style={[styles.footnote, style]}>
-    <Icon name={icon} size={15} color={color} style={styles.icon} />
+    <Icon
+      name={icon}
+      size={15}
+      allowFontScaling
+      color={color}
+      style={styles.icon}
+    />
     <Text
       variant="caption"
       color={color}

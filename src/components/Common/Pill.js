@@ -6,7 +6,14 @@ import Text from './Text';
 /** A small static label. `tone` is `{fill, content}`. */
 const Pill = ({label, icon, tone}) => (
   <View style={[styles.pill, {backgroundColor: tone.fill}]}>
-    {icon && <Icon name={icon} size={14} style={{color: tone.content}} />}
+    {icon && (
+      <Icon
+        name={icon}
+        size={14}
+        allowFontScaling
+        style={{color: tone.content}}
+      />
+    )}
     <Text variant="captionMedium" style={[styles.label, {color: tone.content}]}>
       {label}
     </Text>

@@ -12,7 +12,7 @@ const TextButton = ({
   ...props
 }) => (
   <Touchable aria-label={label} style={[styles.button, style]} {...props}>
-    {icon && <Icon name={icon} size={18} color={color} />}
+    {icon && <Icon name={icon} size={18} allowFontScaling color={color} />}
     <Text
       variant="labelStrong"
       color={color}

@@ -1,4 +1,4 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconTile, Text} from '~components/Common';
@@ -7,10 +7,14 @@ import useAnnouncement from '~hooks/useAnnouncement';
 import {RADIUS, SPACING} from '~theme/metrics';
 import DialogWindow from './DialogWindow';
 
+// A shorter screen needs the space for the actions and the keyboard.
+const MIN_HEIGHT_FOR_ICON = 700;
+
 /** A centred modal card. Android back and the VoiceOver escape gesture call `onCancel`. */
 const Dialog = ({icon, tone, title, message, onCancel, children}) => {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
+  const {height} = useWindowDimensions();
   useAnnouncement(title);
 
   return (
@@ -30,7 +34,7 @@ const Dialog = ({icon, tone, title, message, onCancel, children}) => {
             onAccessibilityEscape={onCancel}
             style={[styles.card, {backgroundColor: colors.surface}]}>
             <View style={styles.summary}>
-              {icon && (
+              {icon && height >= MIN_HEIGHT_FOR_ICON && (
                 <IconTile
                   icon={icon}
                   tone={tone}

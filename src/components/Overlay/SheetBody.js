@@ -27,7 +27,7 @@ const SheetBody = ({footer, children}) => {
 };
 
 const styles = StyleSheet.create({
-  content: {paddingHorizontal: SPACING.gutter},
+  content: {paddingBottom: SPACING.sm, paddingHorizontal: SPACING.gutter},
   footer: {
     borderTopWidth: 1,
     paddingHorizontal: SPACING.gutter,

@@ -65,7 +65,7 @@ const JobFormScreen = ({route}) => {
         form={form}
         name="description"
         label="Description"
-        placeholder="Parts, model numbers, anything to remember"
+        placeholder="Parts used, model numbers"
         multiline
       />
       <RatingField form={form} />

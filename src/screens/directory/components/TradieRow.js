@@ -1,33 +1,29 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {
-  Card,
-  CheckMark,
-  IconButton,
-  Pill,
-  Text,
-  Touchable,
-  WrapRow,
-} from '~components/Common';
-import TradePill from '~components/Trade/TradePill';
-import TradieTile from '~components/Tradie/TradieTile';
+import {Card, CheckMark, IconButton, Touchable} from '~components/Common';
+import {useNow} from '~context/NowContext';
 import {useTheme} from '~context/ThemeContext';
 import useHandOff from '~hooks/useHandOff';
 import useJobSummary from '~hooks/useJobSummary';
 import useSearchExcerpt from '~hooks/useSearchExcerpt';
 import useTradesLookup from '~hooks/useTradesLookup';
-import {CARD_PADDING, SPACING, TOUCH_TARGET} from '~theme/metrics';
+import {CARD_PADDING, SPACING} from '~theme/metrics';
 import {
   formatDate,
   formatRating,
+  formatWarranty,
   getDistinctBusinessName,
   joinLabel,
 } from '~utils/format';
 import SearchExcerpt from './SearchExcerpt';
+import TradieRowSummary from './TradieRowSummary';
+
+const TOP_PADDING = 10;
 
 /** A Directory row. It is a checkbox, with no call button, when `isChecked` is given. */
 const TradieRow = ({tradie, isChecked, disabled, onPress}) => {
-  const {colors, tones} = useTheme();
+  const {colors} = useTheme();
+  const now = useNow();
   const {callNumber} = useHandOff();
   const trades = useTradesLookup()(tradie);
   const {averageRating, lastJobDate} = useJobSummary(tradie);
@@ -35,16 +31,16 @@ const TradieRow = ({tradie, isChecked, disabled, onPress}) => {
 
   const isCheckbox = isChecked !== undefined;
   const [phone] = tradie.phones;
-  const businessName = getDistinctBusinessName(tradie);
   const rating = averageRating && formatRating(averageRating);
   const lastJob = lastJobDate && formatDate(lastJobDate);
   const label = joinLabel(
     tradie.name,
-    businessName,
+    getDistinctBusinessName(tradie),
     ...trades.map(trade => trade.name),
     rating && `rated ${rating}`,
     lastJob ? `last job ${lastJob}` : 'no jobs yet',
     excerpt?.text,
+    excerpt?.job && formatWarranty(excerpt.job, now),
   );
 
   return (
@@ -56,36 +52,12 @@ const TradieRow = ({tradie, isChecked, disabled, onPress}) => {
         disabled={disabled}
         onPress={() => onPress(tradie)}
         style={styles.body}>
-        <View style={styles.summary}>
-          <TradieTile tradie={tradie} />
-          <View style={styles.details}>
-            <View style={styles.names}>
-              <Text variant="rowTitle" numberOfLines={2}>
-                {tradie.name}
-              </Text>
-              {businessName && (
-                <Text
-                  variant="secondary"
-                  color="textSecondary"
-                  numberOfLines={1}>
-                  {businessName}
-                </Text>
-              )}
-            </View>
-            <WrapRow gap={6}>
-              <TradePill trade={trades[0]} otherCount={trades.length - 1} />
-              {rating && (
-                <Pill icon="star" label={rating} tone={tones.warning} />
-              )}
-              <Text
-                variant="caption"
-                color="textSecondary"
-                style={styles.lastJob}>
-                {lastJob ?? 'No jobs yet'}
-              </Text>
-            </WrapRow>
-          </View>
-        </View>
+        <TradieRowSummary
+          tradie={tradie}
+          trades={trades}
+          rating={rating}
+          lastJob={lastJob}
+        />
         {excerpt && <SearchExcerpt excerpt={excerpt} />}
         {isCheckbox && (
           <View style={[styles.corner, styles.checkMark]}>
@@ -112,17 +84,9 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingBottom: SPACING.md,
     paddingHorizontal: CARD_PADDING,
-    paddingTop: 10,
+    paddingTop: TOP_PADDING,
   },
-  summary: {alignItems: 'center', flexDirection: 'row', gap: SPACING.md},
-  details: {flex: 1, gap: 3},
-  names: {
-    justifyContent: 'center',
-    minHeight: TOUCH_TARGET,
-    paddingRight: TOUCH_TARGET + SPACING.sm,
-  },
-  lastJob: {marginLeft: 'auto'},
-  corner: {position: 'absolute', right: CARD_PADDING, top: 10},
+  corner: {position: 'absolute', right: CARD_PADDING, top: TOP_PADDING},
   checkMark: {paddingTop: SPACING.sm},
 });
 

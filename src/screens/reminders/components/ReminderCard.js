@@ -60,7 +60,7 @@ const ReminderCard = ({reminder, actions, onPress, onMenuPress}) => {
           <Text variant="secondary" color="textSecondary">
             {joinDetails(tradie?.name, dueDate)}
           </Text>
-          <WrapRow style={styles.status}>
+          <WrapRow rowGap={SPACING.xs} style={styles.status}>
             <DuePill reminder={reminder} />
             {repeatLabel && <Footnote icon="repeat">{repeatLabel}</Footnote>}
           </WrapRow>
