@@ -24,7 +24,7 @@ const createPlatformProject = platform =>
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
       '@shopify/flash-list/jestSetup',
-      '<rootDir>/test/support/app/mockNativeViews.js',
+      '<rootDir>/test/support/app/setUpRendering.js',
     ],
     // The compiled build mixes worklet and non-worklet gesture callbacks.
     moduleNameMapper: {

@@ -13,7 +13,7 @@ const describeCostError = text => {
   if (parseAmountCents(text) !== null) {
     return `The most you can enter is ${formatAmount(MAX_COST_CENTS)}`;
   }
-  if (/^\D*[-−]/.test(text)) {
+  if (/^\D*[-−][^a-z]/i.test(text)) {
     return "A cost can't be negative";
   }
   return /\.\d{3,}\s*$/.test(text)

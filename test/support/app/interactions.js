@@ -7,6 +7,8 @@ import {fireGestureHandler} from 'react-native-gesture-handler/src/jestUtils';
 import {findTopmostElement, getControl} from './queries';
 import {waitForIdle} from './timers';
 
+const ROW_WIDTH = 300;
+
 /** Taps the control with each of `labels` in turn. */
 export const pressControl = async (...labels) => {
   for (const label of labels) {
@@ -58,9 +60,11 @@ const findPanGesture = element =>
     : findPanGesture(element.parent);
 
 export const swipeRow = async label => {
-  const drag = {translationX: -300, velocityX: 0};
+  const row = getControl(label);
+  const drag = {translationX: -ROW_WIDTH, velocityX: 0};
+  fireEvent(row, 'layout', {nativeEvent: {layout: {width: ROW_WIDTH}}});
   await act(async () =>
-    fireGestureHandler(findPanGesture(getControl(label)), [
+    fireGestureHandler(findPanGesture(row), [
       {state: State.BEGAN},
       {state: State.ACTIVE},
       {state: State.ACTIVE, ...drag},

@@ -1,5 +1,5 @@
 import {screen, within} from '@testing-library/react-native';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, StyleSheet} from 'react-native';
 
 /** Returns the last host element that satisfies `predicate`, which is the topmost. */
 export const findTopmostElement = predicate =>
@@ -31,12 +31,24 @@ const getTextContent = node =>
 
 const getLabel = ({props}) => props['aria-label'] ?? props.accessibilityLabel;
 
-/** Returns the accessibility labels that match `pattern`, in reading order. */
+const getTopOffset = ({type, props, parent}) => {
+  const style =
+    typeof type === 'string' ? StyleSheet.flatten(props.style) : null;
+  return (style?.top ?? 0) + (parent ? getTopOffset(parent) : 0);
+};
+
+// FlashList positions its recycled rows absolutely, in any tree order.
+const sortByPosition = elements =>
+  [...elements].sort((left, right) => getTopOffset(left) - getTopOffset(right));
+
+/** Returns the accessibility labels that match `pattern`, from top to bottom. */
 export const listLabels = pattern =>
-  getActiveLayer().queryAllByLabelText(pattern).map(getLabel);
+  sortByPosition(getActiveLayer().queryAllByLabelText(pattern)).map(getLabel);
 
 export const listHeadings = () =>
-  getActiveLayer().queryAllByRole('heading').map(getTextContent);
+  sortByPosition(getActiveLayer().queryAllByRole('heading')).map(
+    getTextContent,
+  );
 
 /** Returns the title of the topmost dialog, sheet or screen. */
 export const getTitle = () => listHeadings()[0];
