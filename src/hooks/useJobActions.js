@@ -6,7 +6,7 @@ import {useToast} from '~context/ToastContext';
 import {chooseJobFollowUp, draftReminderFromJob} from '~domain/rebooking';
 import {addJob, deleteJob, updateJob} from '~redux/actions';
 import {selectReminders} from '~redux/selectors/collections';
-import {navigationRef} from '~routes/navigationRef';
+import {openScreen} from '~routes/navigationRef';
 import {ROUTES} from '~routes/routeNames';
 import useCommit from './useCommit';
 import useReminderActions from './useReminderActions';
@@ -28,7 +28,7 @@ const useJobActions = () => {
       settings.defaultReminderHour,
       clock.getNow(),
     );
-    navigationRef.navigate(ROUTES.reminderForm, {draft});
+    openScreen(ROUTES.reminderForm, {draft});
   };
 
   const buildSavedToast = job => {

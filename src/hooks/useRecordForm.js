@@ -18,7 +18,8 @@ const DISCARD_DIALOG = {
 /**
  * The state of a form screen. `submit` validates and calls `onSubmit(fields)`,
  * which leaves through `close(navigate)` once saved. Leaving a changed form any
- * other way than `close` or `discard` asks first.
+ * other way than `close` or `discard` asks first. A save in progress cannot be
+ * discarded, so the form stays open until it ends.
  */
 const useRecordForm = ({schema, defaultValues, onSubmit}) => {
   const navigation = useNavigation();
@@ -26,15 +27,6 @@ const useRecordForm = ({schema, defaultValues, onSubmit}) => {
   const {dismissToast} = useToast();
   const form = useForm({defaultValues, resolver: zodResolver(schema)});
   const isClosedRef = useRef(false);
-
-  usePreventRemove(form.formState.isDirty, async ({data}) => {
-    if (
-      isClosedRef.current ||
-      (await showDialog(DestructiveDialog, DISCARD_DIALOG))
-    ) {
-      navigation.dispatch(data.action);
-    }
-  });
 
   // The screen still receives taps during its closing transition.
   const close = (navigate = navigation.goBack) => {
@@ -51,7 +43,22 @@ const useRecordForm = ({schema, defaultValues, onSubmit}) => {
     }
   });
 
-  return {form, isSaving, submit, close, discard: () => close()};
+  usePreventRemove(form.formState.isDirty || isSaving, async ({data}) => {
+    if (
+      isClosedRef.current ||
+      (!isSaving && (await showDialog(DestructiveDialog, DISCARD_DIALOG)))
+    ) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  const discard = () => {
+    if (!isSaving) {
+      close();
+    }
+  };
+
+  return {form, isSaving, submit, close, discard};
 };
 
 export default useRecordForm;

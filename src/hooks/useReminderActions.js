@@ -13,7 +13,7 @@ import {
   updateReminder,
 } from '~redux/actions';
 import {selectReminder} from '~redux/selectors/collections';
-import {navigationRef} from '~routes/navigationRef';
+import {openScreen} from '~routes/navigationRef';
 import {ROUTES} from '~routes/routeNames';
 import {formatDate} from '~utils/format';
 import useCommit from './useCommit';
@@ -26,7 +26,7 @@ const describeDone = ({status, dueAt}) =>
 const createLogJobAction = reminder => ({
   label: 'Log job',
   onPress: () =>
-    navigationRef.navigate(ROUTES.jobForm, {
+    openScreen(ROUTES.jobForm, {
       draft: draftJobFromReminder(reminder),
     }),
 });
@@ -37,12 +37,24 @@ const useReminderActions = () => {
   const {clock, generateId} = useServices();
   const {showToast} = useToast();
   const lastActionTimeRef = useRef(0);
+  const pendingIdsRef = useRef(new Set());
 
-  // A double tap on Done would otherwise skip an occurrence.
   const isDoubleTap = () => {
     const previousTime = lastActionTimeRef.current;
     lastActionTimeRef.current = clock.getNow().getTime();
     return Math.abs(lastActionTimeRef.current - previousTime) < DOUBLE_TAP_MS;
+  };
+
+  // A second tap on Done, quick or during a slow write, would skip an occurrence.
+  const commitOnce = async (createAction, id) => {
+    const pendingIds = pendingIdsRef.current;
+    if (isDoubleTap() || pendingIds.has(id)) {
+      return false;
+    }
+    pendingIds.add(id);
+    const isSaved = await commit(createAction({id}));
+    pendingIds.delete(id);
+    return isSaved;
   };
 
   /** `describeResult` receives the updated reminder and returns the toast message. */
@@ -52,7 +64,7 @@ const useReminderActions = () => {
     describeResult,
     actions = [],
   ) => {
-    if (isDoubleTap() || !(await commit(createAction({id: reminder.id})))) {
+    if (!(await commitOnce(createAction, reminder.id))) {
       return;
     }
     showToast({

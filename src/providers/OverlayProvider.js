@@ -2,7 +2,11 @@ import {useCallback, useEffect, useMemo, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {OverlayContext} from '~context/OverlayContext';
 
-/** Returns `[show, element]` for overlays that appear one at a time. */
+const isSameOverlay = (left, right) =>
+  left.Component === right.Component &&
+  left.props?.title === right.props?.title;
+
+/** Returns `[show, cancelAll, element]` for overlays that appear one at a time. */
 const useOverlayQueue = () => {
   const [queue, setQueue] = useState([]);
   const [current] = queue;
@@ -11,8 +15,29 @@ const useOverlayQueue = () => {
     (Component, props) =>
       new Promise(resolve => {
         Keyboard.dismiss();
-        setQueue(overlays => [...overlays, {Component, props, resolve}]);
+        const overlay = {Component, props, resolve};
+        setQueue(overlays => {
+          // A double tap requests an overlay twice; the second request is cancelled.
+          const isRepeat = overlays.some(
+            other => !other.isClosed && isSameOverlay(other, overlay),
+          );
+          return [...overlays, {...overlay, isClosed: isRepeat}];
+        });
       }),
+    [],
+  );
+
+  // The appended entry resolves the promise once those before it have unmounted.
+  const cancelAll = useCallback(
+    () =>
+      new Promise(resolve =>
+        setQueue(overlays =>
+          [...overlays, {resolve}].map(overlay => ({
+            ...overlay,
+            isClosed: true,
+          })),
+        ),
+      ),
     [],
   );
 
@@ -30,7 +55,7 @@ const useOverlayQueue = () => {
   }, [current]);
 
   if (!current || current.isClosed) {
-    return [show, null];
+    return [show, cancelAll, null];
   }
 
   const handleClose = result =>
@@ -40,16 +65,24 @@ const useOverlayQueue = () => {
       ),
     );
 
-  return [show, <current.Component {...current.props} onClose={handleClose} />];
+  return [
+    show,
+    cancelAll,
+    <current.Component {...current.props} onClose={handleClose} />,
+  ];
 };
 
 /** Sheets and dialogs have separate queues, so a dialog can open over a sheet. */
 const OverlayProvider = ({children}) => {
-  const [showSheet, sheet] = useOverlayQueue();
-  const [showDialog, dialog] = useOverlayQueue();
+  const [showSheet, cancelSheets, sheet] = useOverlayQueue();
+  const [showDialog, cancelDialogs, dialog] = useOverlayQueue();
   const controls = useMemo(
-    () => ({showSheet, showDialog}),
-    [showSheet, showDialog],
+    () => ({
+      showSheet,
+      showDialog,
+      cancelOverlays: () => Promise.all([cancelDialogs(), cancelSheets()]),
+    }),
+    [showSheet, showDialog, cancelSheets, cancelDialogs],
   );
 
   return (

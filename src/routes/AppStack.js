@@ -17,8 +17,9 @@ import TradesScreen from '~screens/settings/TradesScreen';
 import TradieDetailScreen from '~screens/tradie/TradieDetailScreen';
 import TradieFormScreen from '~screens/tradie/TradieFormScreen';
 import {createNavigationTheme} from '~theme/navigationTheme';
-import {navigationRef} from './navigationRef';
+import {navigationRef, openScreen} from './navigationRef';
 import {ROUTES} from './routeNames';
+import {overrideStackRouter} from './stackRouter';
 
 const Stack = createNativeStackNavigator();
 
@@ -40,9 +41,9 @@ const SCREENS = {
 
 const openReminderTarget = reminder => {
   if (reminder?.tradieId) {
-    navigationRef.navigate(ROUTES.tradieDetail, {tradieId: reminder.tradieId});
+    openScreen(ROUTES.tradieDetail, {tradieId: reminder.tradieId});
   } else {
-    navigationRef.navigate(ROUTES.reminders);
+    openScreen(ROUTES.reminders);
   }
 };
 
@@ -59,6 +60,7 @@ const AppStack = () => {
       onReady={() => setIsReady(true)}>
       <Stack.Navigator
         initialRouteName={ROUTES.directory}
+        UNSTABLE_router={overrideStackRouter}
         screenOptions={{headerShown: false}}>
         {Object.entries(SCREENS).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />

@@ -22,7 +22,12 @@ const AndroidPicker = ({mode, value, minimumDate, onClose}) => {
 
   useEffect(() => {
     openDialog();
-  }, []);
+    // The system dialog would outlive a cancelled overlay. dismiss rejects only
+    // when there is no Activity, and then there is no dialog either.
+    return () => {
+      DateTimePickerAndroid.dismiss(mode).catch(() => {});
+    };
+  }, [mode]);
 
   return null;
 };
