@@ -34,7 +34,7 @@ const useStorageRecovery = () => {
   const dispatch = useDispatch();
   const save = useSave();
   const {showDialog} = useOverlay();
-  const {showToast} = useToast();
+  const {showToast, dismissToast} = useToast();
   const fileExport = useFileExport();
   const backupImport = useBackupImport();
 
@@ -47,6 +47,7 @@ const useStorageRecovery = () => {
   };
 
   const [retryLoad, isRetrying] = useSingleFlight(async () => {
+    dismissToast();
     if (!(await dispatch(loadCollections()))) {
       showToast({message: "Still can't read your data", isError: true});
     }
