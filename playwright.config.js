@@ -38,6 +38,7 @@ module.exports = defineConfig({
       testDir: 'test/e2e/screenshots',
       use: {deviceScaleFactor: 2},
     },
+    {name: 'rendering', testDir: 'bench/rendering'},
   ],
   webServer: {
     command: 'npm run dev',
