@@ -1,39 +1,40 @@
-import {compareAscending, normalizeText} from './text';
+import {compareDescending, sortByKey} from './sorting';
+import {normalizeText} from './text';
 import {getEffectiveTradeIds} from './trades';
-
-/** Sorts stably, calling `getKey` once per item instead of once per comparison. */
-const sortByKey = (items, getKey, compareKeys) =>
-  items
-    .map(item => ({item, key: getKey(item)}))
-    .sort((left, right) => compareKeys(left.key, right.key))
-    .map(({item}) => item);
 
 /** Sorts by `name`, ignoring case and accents. */
 export const sortByName = records =>
-  sortByKey(records, record => normalizeText(record.name), compareAscending);
+  sortByKey(records, record => normalizeText(record.name));
 
-// Each comparator takes two results of summarizeJobs and puts null values last.
-const SUMMARY_COMPARATORS = {
-  rating: (left, right) =>
-    (right.averageRating ?? 0) - (left.averageRating ?? 0) ||
-    right.jobCount - left.jobCount,
-  lastJob: (left, right) =>
-    compareAscending(right.lastJobDate ?? '', left.lastJobDate ?? ''),
+// A tenth of a star outweighs any job count.
+const RATING_WEIGHT = 1e9;
+
+// Each takes a result of summarizeJobs. A null value has the lowest key.
+const SUMMARY_SORT_KEYS = {
+  rating: ({averageRating, jobCount}) =>
+    (averageRating ?? 0) * RATING_WEIGHT + jobCount,
+  lastJob: ({lastJobDate}) => lastJobDate ?? '',
 };
 
 /** Reorders `tradies`, which are sorted by name. Ties keep that order. */
-export const sortTradies = (tradies, sortOrder, getJobSummary) =>
-  sortOrder in SUMMARY_COMPARATORS
-    ? sortByKey(tradies, getJobSummary, SUMMARY_COMPARATORS[sortOrder])
+export const sortTradies = (tradies, sortOrder, getJobSummary) => {
+  const getKey = SUMMARY_SORT_KEYS[sortOrder];
+  return getKey
+    ? sortByKey(
+        tradies,
+        tradie => getKey(getJobSummary(tradie)),
+        compareDescending,
+      )
     : tradies;
+};
 
 /** Keeps the tradies with any of `tradeIds`. An empty list keeps all of them. */
-export const filterByTrades = (tradies, tradeIds) =>
-  tradeIds.length === 0
+export const filterByTrades = (tradies, tradeIds) => {
+  const isSelected = id => tradeIds.includes(id);
+  return tradeIds.length === 0
     ? tradies
-    : tradies.filter(tradie =>
-        getEffectiveTradeIds(tradie).some(id => tradeIds.includes(id)),
-      );
+    : tradies.filter(tradie => getEffectiveTradeIds(tradie).some(isSelected));
+};
 
 /** Returns one section per trade. A tradie appears under each of its trades. */
 const groupByTrade = (tradies, trades) => {

@@ -1,24 +1,65 @@
 import {groupBy} from './collections';
-import {getSiteKey, listSiteSpellings} from './jobs';
+import {getSiteKey, sortJobsNewestFirst} from './jobs';
 import {memoizeByObject} from './memoize';
-import {buildSearchText} from './search';
+import {buildSearchText, createQueryFilter} from './search';
+import {compareDescending} from './sorting';
 import {getTradeSearchText} from './tradieSearch';
+
+// The Job Log is a list of `{month, jobs}`, newest first. Results are memoized
+// by `jobs`, so saving a job recomputes only its month.
 
 const MONTHS_PER_YEAR = 12;
 
-const getJobYear = job => job.date.slice(0, 4);
+export const getJobMonth = job => job.date.slice(0, 7);
 
-const getJobMonth = job => job.date.slice(0, 7);
+const getYear = ({month}) => month.slice(0, 4);
 
-const sumCostCents = jobs =>
-  jobs.reduce((sum, job) => sum + (job.costCents ?? 0), 0);
+const sortMonthJobs = memoizeByObject(sortJobsNewestFirst);
 
-export const sumTotalCents = groups =>
-  groups.reduce((sum, group) => sum + group.totalCents, 0);
+export const listMonths = jobsByMonth =>
+  [...jobsByMonth.keys()]
+    .sort(compareDescending)
+    .map(month => ({month, jobs: sortMonthJobs(jobsByMonth.get(month))}));
 
-const getJobSearchText = memoizeByObject(job =>
-  buildSearchText([job.title, job.description, job.qualityNote, job.siteName]),
+export const listYears = months => [...new Set(months.map(getYear))];
+
+const listMonthSiteSpellings = memoizeByObject(jobs =>
+  [...new Set(jobs.map(job => job.siteName))].filter(Boolean),
 );
+
+/** Returns a Map from site key to its spellings, most recently used first. */
+const groupSiteSpellings = months =>
+  groupBy(
+    [...new Set(months.flatMap(({jobs}) => listMonthSiteSpellings(jobs)))],
+    getSiteKey,
+  );
+
+/** Returns each site once, spelled as in its newest job. */
+export const listSiteNames = months =>
+  [...groupSiteSpellings(months).values()].map(spellings => spellings[0]);
+
+/** Applies `filterJobs(jobs)` to each month, and drops the months left empty. */
+const filterMonths = (months, filterJobs) =>
+  months
+    .map(({month, jobs}) => ({month, jobs: filterJobs(jobs)}))
+    .filter(({jobs}) => jobs.length > 0);
+
+/** A null `year` keeps every job. */
+export const filterMonthsByYear = (months, year) =>
+  year === null ? months : months.filter(month => getYear(month) === year);
+
+/** A null `siteName` keeps every job. */
+export const filterMonthsBySite = (months, siteName) => {
+  if (siteName === null) {
+    return months;
+  }
+  const spellings = new Set(
+    groupSiteSpellings(months).get(getSiteKey(siteName)),
+  );
+  return filterMonths(months, jobs =>
+    jobs.filter(job => spellings.has(job.siteName)),
+  );
+};
 
 const getTradieNameSearchText = memoizeByObject(tradie =>
   buildSearchText([tradie.name, tradie.businessName]),
@@ -26,27 +67,29 @@ const getTradieNameSearchText = memoizeByObject(tradie =>
 
 /** Returns all the text that a Job Log search matches for one job. */
 export const buildJobLogSearchText = ({job, tradie, trade}) =>
-  `${getJobSearchText(job)}\n${getTradieNameSearchText(
-    tradie,
-  )}\n${getTradeSearchText(trade)}`;
+  [
+    buildSearchText([
+      job.title,
+      job.description,
+      job.qualityNote,
+      job.siteName,
+    ]),
+    getTradieNameSearchText(tradie),
+    getTradeSearchText(trade),
+  ].join('\n');
 
-export const listJobYears = jobs => [...new Set(jobs.map(getJobYear))];
+export const searchMonths = (months, query, getSearchText) =>
+  filterMonths(months, createQueryFilter(query, getSearchText));
 
-/** A null `year` keeps every job. */
-export const filterJobsByYear = (jobs, year) =>
-  year === null ? jobs : jobs.filter(job => job.date.startsWith(year));
+export const sumTotalCents = groups =>
+  groups.reduce((sum, group) => sum + group.totalCents, 0);
 
-/** A null `siteName` keeps every job. */
-export const filterJobsBySite = (jobs, siteName) => {
-  if (siteName === null) {
-    return jobs;
-  }
-  const siteKey = getSiteKey(siteName);
-  const spellings = new Set(
-    listSiteSpellings(jobs).filter(name => getSiteKey(name) === siteKey),
-  );
-  return jobs.filter(job => spellings.has(job.siteName));
-};
+/** Returns `{trade, totalCents}` for each trade of `jobs`. */
+export const sumCostsByTrade = (jobs, getJobTrade) =>
+  [...groupBy(jobs, getJobTrade)].map(([trade, group]) => ({
+    trade,
+    totalCents: group.reduce((sum, job) => sum + (job.costCents ?? 0), 0),
+  }));
 
 const totalByMonthOfYear = (months, year) =>
   Array.from({length: MONTHS_PER_YEAR}, (_, monthIndex) => {
@@ -58,32 +101,36 @@ const totalByMonthOfYear = (months, year) =>
   });
 
 const totalByYear = months =>
-  [...groupBy(months, ({month}) => month.slice(0, 4))]
+  [...groupBy(months, getYear)]
     .map(([period, group]) => ({period, totalCents: sumTotalCents(group)}))
     .reverse();
 
-const totalByTrade = (jobs, getJobTrade) =>
-  [...groupBy(jobs, getJobTrade)]
-    .map(([trade, group]) => ({trade, totalCents: sumCostCents(group)}))
+const mergeTradeTotals = tradeTotals =>
+  [...groupBy(tradeTotals, ({trade}) => trade)]
+    .map(([trade, group]) => ({trade, totalCents: sumTotalCents(group)}))
     .filter(({totalCents}) => totalCents > 0)
     .sort((left, right) => right.totalCents - left.totalCents);
 
 /**
- * Groups and totals `jobs`, which are sorted newest first. `periodTotals` has
- * the months of `year`, or the years with jobs when `year` is null.
+ * Totals `months`; `getTradeTotals(jobs)` returns their sumCostsByTrade.
+ * `periodTotals` has the months of `year`, or the years with jobs when `year` is null.
  */
-export const buildJobLog = ({jobs, year, getJobTrade}) => {
-  const months = [...groupBy(jobs, getJobMonth)].map(([month, group]) => ({
+export const buildJobLog = ({months, year, getTradeTotals}) => {
+  const totalledMonths = months.map(({month, jobs}) => ({
     month,
-    jobs: group,
-    totalCents: sumCostCents(group),
+    jobs,
+    totalCents: sumTotalCents(getTradeTotals(jobs)),
   }));
   return {
-    jobCount: jobs.length,
-    totalCents: sumTotalCents(months),
-    months,
+    jobCount: months.reduce((count, {jobs}) => count + jobs.length, 0),
+    totalCents: sumTotalCents(totalledMonths),
+    months: totalledMonths,
     periodTotals:
-      year === null ? totalByYear(months) : totalByMonthOfYear(months, year),
-    tradeTotals: totalByTrade(jobs, getJobTrade),
+      year === null
+        ? totalByYear(totalledMonths)
+        : totalByMonthOfYear(totalledMonths, year),
+    tradeTotals: mergeTradeTotals(
+      months.flatMap(({jobs}) => getTradeTotals(jobs)),
+    ),
   };
 };

@@ -1,12 +1,17 @@
 import {toLocalDate} from './dates';
+import {createIncrementalGroupBy} from './incrementalGroupBy';
 import {memoizeByObject} from './memoize';
 import {collapseWhitespace, compareAscending, normalizeText} from './text';
 
+export const groupJobsByTradieId = memoizeByObject(
+  createIncrementalGroupBy(job => job.tradieId),
+);
+
 export const sortJobsNewestFirst = jobs =>
-  [...jobs].sort(
-    (left, right) =>
-      compareAscending(right.date, left.date) ||
-      compareAscending(right.createdAt, left.createdAt),
+  [...jobs].sort((left, right) =>
+    left.date === right.date
+      ? compareAscending(right.createdAt, left.createdAt)
+      : compareAscending(right.date, left.date),
   );
 
 /**
@@ -52,17 +57,3 @@ export const isUnderWarranty = (job, now) =>
 /** Two site names are the same site when their keys are equal. */
 export const getSiteKey = siteName =>
   normalizeText(collapseWhitespace(siteName));
-
-/** Returns every spelling of every site in `jobs`, in order of first use. */
-export const listSiteSpellings = jobs =>
-  [...new Set(jobs.map(job => job.siteName))].filter(Boolean);
-
-/** Returns each site in `jobs` once, spelled as in its first job. */
-export const listSiteNames = jobs => {
-  const namesByKey = new Map();
-  listSiteSpellings(jobs).forEach(siteName => {
-    const key = getSiteKey(siteName);
-    namesByKey.set(key, namesByKey.get(key) ?? siteName);
-  });
-  return [...namesByKey.values()];
-};

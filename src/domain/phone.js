@@ -19,10 +19,12 @@ const EXTENSION = /(?:ext\.?|extension|x|[#,;])\s*\d{1,6}#?$/i;
 const NUMBER_BEFORE_REMARK = /^((?:\D*\d){8}.*?)(?:[a-z(#,;]| \/)/i;
 // "(0)" marks a trunk prefix that is omitted after a calling code.
 const OPTIONAL_TRUNK_PREFIX = /(\d\D*)\(0\)/;
+const NON_ASCII = /[\u0080-\uffff]/;
 const SUFFIX_LENGTH = 6;
 
 /** Returns the digits of `number` as ASCII, whatever script they were typed in. */
-export const getPhoneDigits = number => parseDigits(number);
+export const getPhoneDigits = number =>
+  NON_ASCII.test(number) ? parseDigits(number) : number.replace(/\D/g, '');
 
 /** Returns the digits of `number` without an extension or remark, keeping a leading plus. */
 export const getDialString = number => {

@@ -39,19 +39,37 @@ const interpretQuery = query => {
     : [...phoneInterpretations, words];
 };
 
-/** Keeps the items that match `query`. `getSearchText(item)` returns normalized text. */
-export const filterByQuery = (items, query, getSearchText) => {
+// Each term scans only the items that had the terms before it.
+const filterByTerms = (items, terms, getSearchText) =>
+  terms.reduce(
+    (matches, term) =>
+      matches.filter(item => getSearchText(item).includes(term)),
+    items,
+  );
+
+/**
+ * Returns a function that keeps the items that match `query`.
+ * `getSearchText(item)` returns normalized text.
+ */
+export const createQueryFilter = (query, getSearchText) => {
   if (query.trim() === '') {
-    return items;
+    return items => items;
   }
   const interpretations = interpretQuery(query);
-  return items.filter(item => {
-    const text = getSearchText(item);
-    return interpretations.some(terms =>
-      terms.every(term => text.includes(term)),
+  return items => {
+    const results = interpretations.map(terms =>
+      filterByTerms(items, terms, getSearchText),
     );
-  });
+    if (results.length === 1) {
+      return results[0];
+    }
+    const matches = new Set(results.flat());
+    return items.filter(item => matches.has(item));
+  };
 };
+
+export const filterByQuery = (items, query, getSearchText) =>
+  createQueryFilter(query, getSearchText)(items);
 
 export const getSearchTerms = query => interpretQuery(query).flat();
 

@@ -1,4 +1,5 @@
 import {COLLECTION_NAMES} from './collections';
+import {groupJobsByTradieId} from './jobs';
 import {jobSchema} from './schemas/job';
 import {
   REMINDER_REPEATS,
@@ -71,9 +72,11 @@ const parseRecords = (text, schema, hasShape) =>
 const assertReferences = ({tradies, trades, jobs, reminders}) => {
   const tradeIds = new Set(trades.map(trade => trade.id));
   const tradieIds = new Set(tradies.map(tradie => tradie.id));
+  // The Directory needs the same grouping next.
+  const jobGroups = [...groupJobsByTradieId(jobs).values()];
   const orphan =
     tradies.find(tradie => tradie.tradeIds.some(id => !tradeIds.has(id))) ??
-    jobs.find(job => !tradieIds.has(job.tradieId)) ??
+    jobGroups.find(group => !tradieIds.has(group[0].tradieId))?.[0] ??
     reminders.find(({tradieId}) => tradieId && !tradieIds.has(tradieId));
   if (orphan) {
     throw new Error(`Stored record ${orphan.id} references a missing record`);

@@ -23,12 +23,14 @@ export const getTradeSearchText = memoizeByObject(trade =>
   normalizeText(trade.name),
 );
 
-const getJobTitleSearchText = memoizeByObject(job => normalizeText(job.title));
+const getJobTitlesSearchText = memoizeByObject(jobs =>
+  buildSearchText(jobs.map(job => job.title)),
+);
 
 /** Returns all the text that a Directory search matches for one tradie. */
 export const buildDirectorySearchText = ({tradie, trades, jobs}) =>
-  [getTradieSearchText(tradie)]
-    .concat(trades.map(getTradeSearchText), jobs.map(getJobTitleSearchText))
+  [getTradieSearchText(tradie), getJobTitlesSearchText(jobs)]
+    .concat(trades.map(getTradeSearchText))
     .join('\n');
 
 const listHiddenFields = (tradie, jobs) => [

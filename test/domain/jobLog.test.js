@@ -1,9 +1,15 @@
 import {buildJob} from '~dev/samples/builders';
+import {groupBy} from '~domain/collections';
 import {
   buildJobLog,
-  filterJobsBySite,
-  filterJobsByYear,
-  listJobYears,
+  filterMonthsBySite,
+  filterMonthsByYear,
+  getJobMonth,
+  listMonths,
+  listSiteNames,
+  listYears,
+  searchMonths,
+  sumCostsByTrade,
 } from '~domain/jobLog';
 
 const TRADES_BY_TRADIE_ID = {
@@ -21,38 +27,57 @@ const jobs = [
   buildJob({id, date, tradieId, costCents, siteName}),
 );
 
-const joinIds = records => records.map(({id}) => id).join('');
+const months = listMonths(groupBy([...jobs].reverse(), getJobMonth));
+
+/** Returns the job ids of each month as one string. */
+const listJobIds = groups =>
+  groups.map(group => group.jobs.map(({id}) => id).join(''));
 
 const buildLog = year =>
   buildJobLog({
-    jobs: filterJobsByYear(jobs, year),
+    months: filterMonthsByYear(months, year),
     year,
-    getJobTrade: job => TRADES_BY_TRADIE_ID[job.tradieId],
+    getTradeTotals: monthJobs =>
+      sumCostsByTrade(monthJobs, job => TRADES_BY_TRADIE_ID[job.tradieId]),
   });
 
-describe('listJobYears', () => {
+describe('listYears', () => {
   it('lists each year once', () => {
-    expect(listJobYears(jobs)).toEqual(['2027', '2026']);
+    expect(listYears(months)).toEqual(['2027', '2026']);
   });
 });
 
-describe('filterJobsByYear', () => {
+describe('listSiteNames', () => {
+  it('lists each site once, in its newest spelling', () => {
+    expect(listSiteNames(months)).toEqual(['Flat', 'Beach House']);
+  });
+});
+
+describe('filterMonthsByYear', () => {
   it.each([
-    [null, 'abcd'],
-    ['2026', 'bcd'],
-    ['2025', ''],
+    [null, ['a', 'bc', 'd']],
+    ['2026', ['bc', 'd']],
+    ['2025', []],
   ])('applies the year %j', (year, expectedIds) => {
-    expect(joinIds(filterJobsByYear(jobs, year))).toBe(expectedIds);
+    expect(listJobIds(filterMonthsByYear(months, year))).toEqual(expectedIds);
   });
 });
 
-describe('filterJobsBySite', () => {
+describe('filterMonthsBySite', () => {
   it.each([
-    [null, 'abcd'],
-    ['Beach House', 'bd'],
-    ['Beach', ''],
+    [null, ['a', 'bc', 'd']],
+    ['Beach House', ['b', 'd']],
+    ['Beach', []],
   ])('applies the site %j', (siteName, expectedIds) => {
-    expect(joinIds(filterJobsBySite(jobs, siteName))).toBe(expectedIds);
+    expect(listJobIds(filterMonthsBySite(months, siteName))).toEqual(
+      expectedIds,
+    );
+  });
+});
+
+describe('searchMonths', () => {
+  it('drops the months with no match', () => {
+    expect(listJobIds(searchMonths(months, 'c', job => job.id))).toEqual(['c']);
   });
 });
 

@@ -2,7 +2,6 @@ import {buildJob} from '~dev/samples/builders';
 import {
   findLatestQualityNote,
   isUnderWarranty,
-  listSiteNames,
   sortJobsNewestFirst,
   summarizeJobs,
 } from '~domain/jobs';
@@ -108,18 +107,5 @@ describe('isUnderWarranty', () => {
     [null, '2027-01-09T12:00:00', false],
   ])('with the end date %s at %s is %s', (warrantyEndDate, now, expected) => {
     expect(isUnderWarranty({warrantyEndDate}, new Date(now))).toBe(expected);
-  });
-});
-
-describe('listSiteNames', () => {
-  it('lists each site once, in its first spelling', () => {
-    const jobs = buildJobs('siteName', [
-      'Beach House',
-      null,
-      'Flat',
-      'beach  house',
-    ]);
-
-    expect(listSiteNames(jobs)).toEqual(['Beach House', 'Flat']);
   });
 });

@@ -17,6 +17,21 @@ describe('filterByQuery', () => {
   ])('keeps the items that have every word of %j', (query, expected) => {
     expect(searchItems(query)).toEqual(expected);
   });
+
+  it('keeps the order of items that match as a phone number or as words', () => {
+    const texts = [
+      '3/18 wattle st',
+      '0400318000',
+      '0400000111',
+      '18 tallow lane 2203',
+    ];
+
+    expect(filterByQuery(texts, '3/18', text => text)).toEqual([
+      '3/18 wattle st',
+      '0400318000',
+      '18 tallow lane 2203',
+    ]);
+  });
 });
 
 describe('buildSearchText', () => {

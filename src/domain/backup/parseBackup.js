@@ -1,6 +1,6 @@
 import {SCHEMA_VERSION, settingsSchema} from '../schemas/settings';
 import {BackupError} from './BackupError';
-import {assertImportSize, countUtf8Bytes} from './backupSize';
+import {assertImportSize} from './backupSize';
 import {describeIssue} from './describeRecord';
 import {normalizeTrades} from './normalizeTrades';
 import {parseRecords} from './parseRecords';
@@ -81,7 +81,7 @@ const parseSettings = settings => {
 
 /** Returns the collections in a backup file. Throws a BackupError for the first defect. */
 export const parseBackup = text => {
-  assertImportSize(countUtf8Bytes(text));
+  assertImportSize(text);
   const backup = parseJson(text);
   assertBackupShape(backup);
   assertSupportedVersion(backup);

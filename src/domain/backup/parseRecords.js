@@ -1,3 +1,4 @@
+import {z} from 'zod';
 import {indexById} from '../collections';
 import {jobSchema} from '../schemas/job';
 import {reminderSchema} from '../schemas/reminder';
@@ -7,10 +8,12 @@ import {BUILT_IN_TRADES} from '../trades';
 import {BackupError} from './BackupError';
 import {describeIssue, describeRecord} from './describeRecord';
 
+// A compiled schema gives the same results in a fraction of the time. zod uses
+// the plain schema for an invalid record, and where it cannot generate code.
 const RECORD_SCHEMAS = {
-  tradies: tradieSchema,
+  tradies: z.compile(tradieSchema),
   trades: tradeSchema,
-  jobs: jobSchema,
+  jobs: z.compile(jobSchema),
   reminders: reminderSchema,
 };
 

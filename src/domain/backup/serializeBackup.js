@@ -1,6 +1,6 @@
 import {toLocalDate} from '../dates';
 import {SCHEMA_VERSION} from '../schemas/settings';
-import {assertExportSize, countUtf8Bytes} from './backupSize';
+import {assertExportSize} from './backupSize';
 
 /** Returns `{fileName, text}`. Throws a BackupError over MAX_BACKUP_BYTES. */
 export const serializeBackup = (collections, now) => {
@@ -15,6 +15,6 @@ export const serializeBackup = (collections, now) => {
     settings,
   };
   const text = JSON.stringify(backup, null, 2);
-  assertExportSize(countUtf8Bytes(text));
+  assertExportSize(text);
   return {fileName: `pegboard-backup-${toLocalDate(now)}.json`, text};
 };

@@ -13,10 +13,15 @@ export const createTradeLookup = trades => {
 };
 
 /** Replaces the trade ids that are keys of `canonicalIds`, and removes duplicates. */
-export const remapTradeIds = (tradies, canonicalIds) =>
-  tradies.map(tradie => ({
-    ...tradie,
-    tradeIds: [
-      ...new Set(tradie.tradeIds.map(id => canonicalIds.get(id) ?? id)),
-    ],
-  }));
+export const remapTradeIds = (tradies, canonicalIds) => {
+  const getCanonicalId = id => canonicalIds.get(id) ?? id;
+  const isCanonical = id => getCanonicalId(id) === id;
+  return tradies.map(tradie =>
+    tradie.tradeIds.every(isCanonical)
+      ? tradie
+      : {
+          ...tradie,
+          tradeIds: [...new Set(tradie.tradeIds.map(getCanonicalId))],
+        },
+  );
+};

@@ -26,7 +26,11 @@ export const idSchema = z.string().min(1);
 
 export const localDateSchema = z.iso.date();
 
+const UTC_WITH_MILLISECONDS = /\.\d{3}Z$/;
+
 /** Parses to UTC with milliseconds, so that timestamps compare as strings. */
 export const timestampSchema = z.iso
   .datetime({offset: true, local: true})
-  .transform(text => new Date(text).toISOString());
+  .transform(text =>
+    UTC_WITH_MILLISECONDS.test(text) ? text : new Date(text).toISOString(),
+  );

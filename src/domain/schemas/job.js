@@ -29,4 +29,4 @@ export const jobSchema = z
     createdAt: timestampSchema,
     updatedAt: createOptional(timestampSchema),
   })
-  .transform(job => ({...job, updatedAt: job.updatedAt ?? job.createdAt}));
+  .transform(job => (job.updatedAt ? job : {...job, updatedAt: job.createdAt}));

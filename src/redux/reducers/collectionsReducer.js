@@ -18,6 +18,10 @@ const combinedReducer = combineReducers({
 });
 
 const collectionsReducer = (collections, action) => {
+  // commitChange attaches the result that it wrote, so it is computed only once.
+  if (action.meta?.nextCollections) {
+    return action.meta.nextCollections;
+  }
   switch (action.type) {
     case replaceCollections.type:
       return action.payload;

@@ -1,5 +1,5 @@
-import {groupBy, indexById} from '~domain/collections';
-import {summarizeJobs} from '~domain/jobs';
+import {indexById} from '~domain/collections';
+import {groupJobsByTradieId, summarizeJobs} from '~domain/jobs';
 import {
   countTradiesByTrade,
   getEffectiveTradeIds,
@@ -47,7 +47,7 @@ export const selectTradesLookup = createSelector(
 
 /** Returns `getJobs(tradie)`, which gives the tradie's jobs in stored order. */
 export const selectJobsLookup = createSelector([selectJobs], jobs => {
-  const jobsByTradieId = groupBy(jobs, job => job.tradieId);
+  const jobsByTradieId = groupJobsByTradieId(jobs);
   return tradie => jobsByTradieId.get(tradie.id) ?? NO_JOBS;
 });
 

@@ -1,13 +1,17 @@
+import {createIncrementalGroupBy} from '~domain/incrementalGroupBy';
 import {
   buildJobLog,
   buildJobLogSearchText,
-  filterJobsBySite,
-  filterJobsByYear,
-  listJobYears,
+  filterMonthsBySite,
+  filterMonthsByYear,
+  getJobMonth,
+  listMonths,
+  listSiteNames,
+  listYears,
+  searchMonths,
+  sumCostsByTrade,
 } from '~domain/jobLog';
-import {listSiteNames, sortJobsNewestFirst} from '~domain/jobs';
 import {memoizeByObject} from '~domain/memoize';
-import {filterByQuery} from '~domain/search';
 import {
   selectJobs,
   selectTradesLookup,
@@ -16,14 +20,16 @@ import {
 } from './collections';
 import {createSelector} from './createSelector';
 
-const selectSortedJobs = createSelector([selectJobs], sortJobsNewestFirst);
-
-export const selectJobYears = createSelector([selectSortedJobs], listJobYears);
-
-export const selectSiteNames = createSelector(
-  [selectSortedJobs],
-  listSiteNames,
+const selectJobsByMonth = createSelector(
+  [selectJobs],
+  createIncrementalGroupBy(getJobMonth),
 );
+
+const selectMonths = createSelector([selectJobsByMonth], listMonths);
+
+export const selectJobYears = createSelector([selectMonths], listYears);
+
+export const selectSiteNames = createSelector([selectMonths], listSiteNames);
 
 /** Returns `getJobTrade(job)`: a job counts under its tradie's first trade. */
 const selectJobTradeLookup = createSelector(
@@ -34,6 +40,12 @@ const selectJobTradeLookup = createSelector(
     );
     return job => tradesByTradieId.get(job.tradieId);
   },
+);
+
+/** Returns `getTradeTotals(jobs)`, which is cached for a month that has not changed. */
+const selectTradeTotalsLookup = createSelector(
+  [selectJobTradeLookup],
+  getJobTrade => memoizeByObject(jobs => sumCostsByTrade(jobs, getJobTrade)),
 );
 
 /** Returns `getSearchText(job)`, which builds each text on first use and caches it. */
@@ -51,23 +63,23 @@ export const selectJobSearchLookup = createSelector(
 
 const selectYear = (state, filters) => filters.year;
 
-const selectFilteredJobs = createSelector(
-  [selectSortedJobs, selectYear, (state, filters) => filters.siteName],
-  (jobs, year, siteName) =>
-    filterJobsBySite(filterJobsByYear(jobs, year), siteName),
+const selectFilteredMonths = createSelector(
+  [selectMonths, selectYear, (state, filters) => filters.siteName],
+  (months, year, siteName) =>
+    filterMonthsBySite(filterMonthsByYear(months, year), siteName),
 );
 
-const selectMatchingJobs = createSelector(
+const selectMatchingMonths = createSelector(
   [
-    selectFilteredJobs,
+    selectFilteredMonths,
     (state, filters) => filters.query,
     selectJobSearchLookup,
   ],
-  filterByQuery,
+  searchMonths,
 );
 
 /** Takes `(state, {year, siteName, query})`. */
 export const selectJobLog = createSelector(
-  [selectMatchingJobs, selectYear, selectJobTradeLookup],
-  (jobs, year, getJobTrade) => buildJobLog({jobs, year, getJobTrade}),
+  [selectMatchingMonths, selectYear, selectTradeTotalsLookup],
+  (months, year, getTradeTotals) => buildJobLog({months, year, getTradeTotals}),
 );

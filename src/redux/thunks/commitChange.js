@@ -50,7 +50,7 @@ export const commitChange =
         serializeDocuments(nextCollections, names),
       );
 
-      dispatch(action);
+      dispatch({...action, meta: {timestamp, nextCollections}});
       dispatch(setStorageStatus('ready'));
       // A notification's body includes the name of its tradie.
       if (names.includes('reminders') || names.includes('tradies')) {

@@ -33,11 +33,13 @@ describe('countUtf8Bytes', () => {
 
 describe('backup size limit', () => {
   it('accepts a file of exactly MAX_BACKUP_BYTES', () => {
-    expect(() => assertImportSize(MAX_BACKUP_BYTES)).not.toThrow();
+    expect(() => assertImportSize('a'.repeat(MAX_BACKUP_BYTES))).not.toThrow();
   });
 
   it('rejects a file one byte over MAX_BACKUP_BYTES', () => {
-    expect(() => assertImportSize(MAX_BACKUP_BYTES + 1)).toThrow(IMPORT_ERROR);
+    expect(() => assertImportSize('a'.repeat(MAX_BACKUP_BYTES + 1))).toThrow(
+      IMPORT_ERROR,
+    );
   });
 
   it('rejects oversized text in parseBackup', () => {

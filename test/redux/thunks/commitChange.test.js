@@ -94,6 +94,20 @@ describe('commitChange', () => {
     expect(getIds((await readStoredCollections(app)).jobs)).toEqual(['a', 'c']);
   });
 
+  it('keeps memory equal to storage when the time zone changes during the write', async () => {
+    const app = await launchWithData(LINKED_COLLECTIONS);
+    jest.setSystemTime(new Date('2027-02-01T01:00:00Z'));
+    const {setMany} = app.asyncStorage;
+    app.asyncStorage.setMany = entries => {
+      global.setTimeZone('America/Los_Angeles');
+      return setMany(entries);
+    };
+
+    await app.commitChange(actions.markReminderSnoozed({id: 'overdue'}));
+
+    expect(await readStoredCollections(app)).toEqual(app.getCollections());
+  });
+
   it('rejects before the data has loaded', async () => {
     const app = createApp(await createDevice(LINKED_COLLECTIONS));
 

@@ -1,0 +1,13 @@
+import {groupBy} from './collections';
+import {compareAscending} from './text';
+
+export const compareDescending = (left, right) => compareAscending(right, left);
+
+/**
+ * Sorts stably by `getKey(item)`. Each key is computed once, and only distinct
+ * keys are compared. Without `compareKeys`, keys are strings in ascending order.
+ */
+export const sortByKey = (items, getKey, compareKeys) => {
+  const groups = groupBy(items, getKey);
+  return [...groups.keys()].sort(compareKeys).flatMap(key => groups.get(key));
+};
