@@ -214,6 +214,15 @@ describe('the trade step', () => {
     expect(getControl('Import 2 tradies')).toBeBusy();
   });
 
+  it('ends on the Directory when a slow write ends after Back', async () => {
+    const resumeWrites = suspendCalls(app.asyncStorage, 'setMany');
+    await pressControl('Import 2 tradies', 'Back');
+
+    await resumeWrites();
+
+    expect(getTitle()).toBe('Pegboard');
+  });
+
   it('keeps the chosen trades when the write fails', async () => {
     app.asyncStorage.shouldFailWrites = true;
 

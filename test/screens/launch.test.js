@@ -60,6 +60,19 @@ describe('a readable store', () => {
   });
 });
 
+it('reschedules 09:00 as 09:00 local after a time-zone change', async () => {
+  const app = await renderApp({
+    reminders: [buildReminder({id: 'termites', dueAt: '2027-03-10T09:00:00'})],
+  });
+  global.setTimeZone('Europe/London');
+
+  await resumeApp();
+
+  expect(app.notifications.scheduled.get('termites').timestamp).toBe(
+    Date.parse('2027-03-10T09:00:00Z'),
+  );
+});
+
 describe('a store whose reads fail', () => {
   let app;
 

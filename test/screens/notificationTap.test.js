@@ -4,6 +4,7 @@ import {
   getControl,
   getTitle,
   installApp,
+  isDatePickerOpen,
   launchApp,
   listHeadings,
   pressControl,
@@ -105,6 +106,14 @@ describe('a tap in a running app', () => {
 
     expect(getTitle()).toBe('Sam Reed');
     expect(app.asyncStorage.writeCount).toBe(0);
+  });
+
+  it('cancels the date picker', async () => {
+    await pressControl('Priya Nair', 'Add job', 'Date');
+
+    await tapNotification(app, 'linked');
+
+    expect(isDatePickerOpen()).toBe(false);
   });
 
   it('leaves sheets usable after closing one', async () => {

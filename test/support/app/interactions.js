@@ -85,6 +85,9 @@ export const pressSwipeAction = async (label, actionLabel) => {
 export const getIosDatePicker = () =>
   findTopmostElement(({type}) => type === 'RNDateTimePicker');
 
+export const isDatePickerOpen = () =>
+  Boolean(nativeDateTimePicker.dialog ?? getIosDatePicker());
+
 /** Confirms the open system picker with `localText`, an ISO date or date and time. */
 export const confirmDatePicker = async localText => {
   const date = parseISO(localText);

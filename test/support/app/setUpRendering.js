@@ -15,6 +15,6 @@ jest.mock('react-native-reanimated', () => ({
   measure: () => ({pageX: 0, pageY: 0}),
 }));
 
-// React's development build captures a stack for every element, which is slow
-// at Jest's limit of 100 frames.
-Error.stackTraceLimit = 15;
+// The preset wraps Date.now in a jest.fn, which records React's several calls
+// per rendered component.
+global.performance.now = Date.now;
