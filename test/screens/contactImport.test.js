@@ -5,6 +5,7 @@ import {
   AISHA_CONTACT,
   DAVE_CONTACT,
   doublePressControl,
+  emitTap,
   fillFields,
   getControl,
   getTitle,
@@ -196,6 +197,15 @@ describe('the trade step', () => {
 
   it('sets one trade for all', async () => {
     await pressControl('Set one trade for all', 'Tiler');
+
+    expect(await importTradeIds()).toEqual([['tiler'], ['tiler']]);
+  });
+
+  it('keeps a trade that is tapped again while its sheet closes', async () => {
+    await pressControl('Set one trade for all');
+    emitTap(getControl('Tiler'));
+
+    await pressControl('Tiler');
 
     expect(await importTradeIds()).toEqual([['tiler'], ['tiler']]);
   });

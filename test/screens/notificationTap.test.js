@@ -6,6 +6,7 @@ import {
   installApp,
   isDatePickerOpen,
   launchApp,
+  listAlerts,
   listHeadings,
   pressControl,
   PRIYA,
@@ -158,6 +159,16 @@ describe('a tap in a running app', () => {
       await pressControl('Back');
       expect(getTitle()).toBe('Priya Nair');
     });
+  });
+
+  it('saves a new reminder unlinked after its tradie is deleted above the form', async () => {
+    await pressControl('Sam Reed', 'Add reminder');
+    await tapNotification(app, 'linked');
+    await pressControl('More actions', 'Delete tradie', 'Delete');
+
+    await pressControl('Save reminder');
+
+    expect(listAlerts()).toEqual(['Reminder set for 10 Jan 2027']);
   });
 
   it.each([

@@ -5,6 +5,7 @@ import {
   exportBackup,
   fillFields,
   getControl,
+  getTitle,
   listAlerts,
   listHeadings,
   listTradieNames,
@@ -13,6 +14,7 @@ import {
   readCollection,
   renderApp,
   SAM,
+  suspendCalls,
 } from '../support/app';
 
 let app;
@@ -110,6 +112,15 @@ describe('Delete all data', () => {
     await deleteAllData();
 
     expect(app.backupFiles.cachedFileNames).toEqual([]);
+  });
+
+  it('ignores Cancel during a slow write, which cannot be undone', async () => {
+    suspendCalls(app.asyncStorage, 'setMany');
+    await deleteAllData();
+
+    await pressControl('Cancel');
+
+    expect(getTitle()).toBe('Delete all data?');
   });
 
   it('reports a failed write and keeps the data', async () => {

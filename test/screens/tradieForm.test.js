@@ -1,4 +1,5 @@
 import {
+  doublePressControl,
   fillFields,
   getControl,
   getTitle,
@@ -79,6 +80,14 @@ describe('a new tradie', () => {
 
     expect(getControl('Phone 3')).toBeVisible();
     expect(queryControl('Add another phone')).not.toBeOnTheScreen();
+  });
+
+  it('gets no fourth phone from a double tap', async () => {
+    await pressControl('Add another phone');
+
+    await doublePressControl('Add another phone');
+
+    expect(queryControl('Phone 4')).not.toBeOnTheScreen();
   });
 
   it('keeps the second phone when the first is removed', async () => {

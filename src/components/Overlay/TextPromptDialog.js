@@ -38,10 +38,17 @@ const TextPromptDialog = ({
     }),
   );
 
+  // A write that has started cannot be cancelled.
+  const handleCancel = () => {
+    if (!isSaving) {
+      onClose();
+    }
+  };
+
   return (
     <Dialog
       tone={isDestructive ? tones.error : tones.neutral}
-      onCancel={() => onClose()}
+      onCancel={handleCancel}
       {...dialogProps}>
       <TextField
         form={form}
@@ -58,7 +65,7 @@ const TextPromptDialog = ({
         isBusy={isSaving}
         onPress={handleSubmit}
       />
-      <Button label="Cancel" variant="secondary" onPress={() => onClose()} />
+      <Button label="Cancel" variant="secondary" onPress={handleCancel} />
     </Dialog>
   );
 };

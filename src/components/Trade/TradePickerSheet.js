@@ -24,7 +24,9 @@ const TradePickerSheet = ({
   const [selectedIds, setSelectedIds] = useState(initialIds);
 
   const toggleTrade = tradeId => {
-    const tradeIds = toggleItem(selectedIds, tradeId);
+    const tradeIds = isSingleChoice
+      ? [tradeId]
+      : toggleItem(selectedIds, tradeId);
     setSelectedIds(tradeIds);
     onChange(tradeIds);
   };

@@ -42,7 +42,9 @@ const ReminderFormScreen = ({route}) => {
         initial.dueAt ?? getDefaultDueAt(settings.defaultReminderHour, now),
       repeat: initial.repeat ?? 'none',
     },
-    onSubmit: async fields => {
+    onSubmit: async values => {
+      // The linked tradie can be deleted from a screen opened above this form.
+      const fields = {...values, tradieId: tradie?.id ?? null};
       if (
         await (reminderId
           ? saveReminder(reminderId, fields)

@@ -77,6 +77,16 @@ const PhonesField = ({form, highlightLabel}) => {
     remove,
   } = useFieldArray({control: form.control, name: 'phones'});
 
+  // Unlike `rows`, the form's values include a row added since the last render.
+  const handleAddPress = () => {
+    const rowCount = form.getValues('phones').length;
+    if (rowCount < MAX_PHONE_COUNT) {
+      append(createPhoneRow(rowCount), {
+        focusName: `phones.${rowCount}.number`,
+      });
+    }
+  };
+
   return (
     <Field label="Phone" highlightLabel={highlightLabel}>
       {rows.map((row, index) => (
@@ -92,11 +102,7 @@ const PhonesField = ({form, highlightLabel}) => {
         <TextButton
           icon="plus"
           label="Add another phone"
-          onPress={() =>
-            append(createPhoneRow(rows.length), {
-              focusName: `phones.${rows.length}.number`,
-            })
-          }
+          onPress={handleAddPress}
           style={styles.add}
         />
       )}
