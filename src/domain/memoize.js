@@ -13,3 +13,16 @@ export const memoizeByObject = compute => {
     return result;
   };
 };
+
+/** Like memoizeByObject, and also computes again when `dependency` changes. */
+export const memoizeWithDependency = compute => {
+  const entries = new WeakMap();
+  return (object, dependency) => {
+    let entry = entries.get(object);
+    if (entry === undefined || entry.dependency !== dependency) {
+      entry = {dependency, result: compute(object, dependency)};
+      entries.set(object, entry);
+    }
+    return entry.result;
+  };
+};

@@ -39,11 +39,26 @@ const interpretQuery = query => {
     : [...phoneInterpretations, words];
 };
 
-// Each term scans only the items that had the terms before it.
+const lastScansByItems = new WeakMap();
+
+/** While a term is being typed, scans only the matches of the previous keystroke. */
+const filterByTerm = (items, term, getSearchText) => {
+  const lastScan = lastScansByItems.get(items);
+  const isRefinement =
+    lastScan?.getSearchText === getSearchText && term.includes(lastScan.term);
+  if (isRefinement && term === lastScan.term) {
+    return lastScan.matches;
+  }
+  const matches = (isRefinement ? lastScan.matches : items).filter(item =>
+    getSearchText(item).includes(term),
+  );
+  lastScansByItems.set(items, {term, getSearchText, matches});
+  return matches;
+};
+
 const filterByTerms = (items, terms, getSearchText) =>
   terms.reduce(
-    (matches, term) =>
-      matches.filter(item => getSearchText(item).includes(term)),
+    (matches, term) => filterByTerm(matches, term, getSearchText),
     items,
   );
 

@@ -9,27 +9,22 @@ import {
 import {normalizeText} from './text';
 
 /** Returns the search text of the tradie's own fields. */
-export const getTradieSearchText = memoizeByObject(tradie =>
+export const buildTradieSearchText = tradie =>
   buildSearchText([
     tradie.name,
     tradie.businessName,
     ...tradie.phones.map(phone => buildPhoneSearchText(phone.number)),
     tradie.address,
     tradie.notes,
-  ]),
-);
+  ]);
 
 export const getTradeSearchText = memoizeByObject(trade =>
   normalizeText(trade.name),
 );
 
-const getJobTitlesSearchText = memoizeByObject(jobs =>
-  buildSearchText(jobs.map(job => job.title)),
-);
-
 /** Returns all the text that a Directory search matches for one tradie. */
 export const buildDirectorySearchText = ({tradie, trades, jobs}) =>
-  [getTradieSearchText(tradie), getJobTitlesSearchText(jobs)]
+  [buildTradieSearchText(tradie), buildSearchText(jobs.map(job => job.title))]
     .concat(trades.map(getTradeSearchText))
     .join('\n');
 

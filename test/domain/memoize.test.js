@@ -1,4 +1,4 @@
-import {memoizeByObject} from '~domain/memoize';
+import {memoizeByObject, memoizeWithDependency} from '~domain/memoize';
 
 describe('memoizeByObject', () => {
   it.each([[{}], [''], [null]])(
@@ -20,5 +20,18 @@ describe('memoizeByObject', () => {
     getName({id: 'sam', name: 'Sam'});
 
     expect(getName({id: 'sam', name: 'Samuel'})).toBe('Samuel');
+  });
+});
+
+describe('memoizeWithDependency', () => {
+  it('computes only when the dependency changes', () => {
+    const compute = jest.fn((record, suffix) => record.name + suffix);
+    const getResult = memoizeWithDependency(compute);
+    const record = {name: 'Sam'};
+
+    const results = ['1', '1', '2'].map(suffix => getResult(record, suffix));
+
+    expect(results).toEqual(['Sam1', 'Sam1', 'Sam2']);
+    expect(compute).toHaveBeenCalledTimes(2);
   });
 });

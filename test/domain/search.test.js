@@ -1,4 +1,6 @@
+import fc from 'fast-check';
 import {buildSearchText, extractExcerpt, filterByQuery} from '~domain/search';
+import {assertProperty} from '../support/arbitraries';
 
 describe('filterByQuery', () => {
   const items = ['sam reed', 'jo reed', 'sam walsh'];
@@ -31,6 +33,22 @@ describe('filterByQuery', () => {
       '0400318000',
       '18 tallow lane 2203',
     ]);
+  });
+
+  it('does not depend on earlier queries', () => {
+    const text = fc.string({
+      unit: fc.constantFrom('a', 'b', '1', ' '),
+      maxLength: 4,
+    });
+    const getText = item => item;
+
+    assertProperty(fc.array(text), fc.array(text), (texts, queries) => {
+      queries.forEach(query => {
+        expect(filterByQuery(texts, query, getText)).toEqual(
+          filterByQuery([...texts], query, getText),
+        );
+      });
+    });
   });
 });
 

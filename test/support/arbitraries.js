@@ -7,6 +7,7 @@ import {BUILT_IN_TRADES, getTradeNameKey} from '~domain/trades';
 // Records are generated without the schemas, so that a schema which drops or
 // alters a value fails a round trip.
 
+// Set PROPERTY_SEED to run the properties on other values.
 const SEED = Number(process.env.PROPERTY_SEED ?? 20270109);
 
 const TEXT_FRAGMENTS = [

@@ -5,7 +5,7 @@ import {isSamePhoneNumber} from '../phone';
 import {buildSearchText, filterByQuery} from '../search';
 import {normalizeText} from '../text';
 import {suggestTradeId} from '../tradeKeywords';
-import {getTradieSearchText} from '../tradieSearch';
+import {buildTradieSearchText} from '../tradieSearch';
 import {mapContactToTradie} from './mapContactToTradie';
 
 // A recordID is unique only on one phone, so after a restore the same id can
@@ -43,7 +43,7 @@ export const buildImportCandidates = (contacts, tradies) => {
       fields,
       status: getStatus(fields),
       duplicateName: findDuplicateTradie(tradies, fields)?.tradie.name ?? null,
-      searchText: `${getTradieSearchText(fields)}\n${buildSearchText([
+      searchText: `${buildTradieSearchText(fields)}\n${buildSearchText([
         fields.email,
       ])}`,
     }),

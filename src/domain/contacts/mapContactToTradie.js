@@ -19,13 +19,13 @@ const readPersonName = ({givenName, familyName, displayName}) =>
     ? readText(givenName)
     : joinParts([givenName, familyName], ' ');
 
-const formatPhoneLabel = label =>
-  MOBILE_LABEL.test(label)
-    ? 'Mobile'
-    : truncateText(
-        label[0].toUpperCase() + label.slice(1),
-        MAX_LENGTH.phoneLabel,
-      );
+const formatPhoneLabel = text => {
+  const label = truncateText(
+    text.charAt(0).toUpperCase() + text.slice(1),
+    MAX_LENGTH.phoneLabel,
+  );
+  return MOBILE_LABEL.test(label) ? 'Mobile' : label;
+};
 
 const isStorableNumber = number =>
   number.length <= MAX_LENGTH.phoneNumber && getPhoneDigits(number) !== '';

@@ -5,7 +5,7 @@ import {
   sortTradies,
 } from '~domain/directory';
 import {summarizeJobs} from '~domain/jobs';
-import {memoizeByObject} from '~domain/memoize';
+import {memoizeByObject, memoizeWithDependency} from '~domain/memoize';
 import {filterByQuery} from '~domain/search';
 import {
   buildDirectorySearchText,
@@ -27,17 +27,20 @@ import {createSelector} from './createSelector';
 
 export const selectTradiesByName = createSelector([selectTradies], sortByName);
 
+/** Returns `buildText(tradie, jobs)`, whose cache outlives a change to other jobs. */
+const selectSearchTextBuilder = createSelector(
+  [selectTradesLookup],
+  getTrades =>
+    memoizeWithDependency((tradie, jobs) =>
+      buildDirectorySearchText({tradie, trades: getTrades(tradie), jobs}),
+    ),
+);
+
 /** Returns `getSearchText(tradie)`, which builds each text on first use and caches it. */
 export const selectTradieSearchLookup = createSelector(
-  [selectTradesLookup, selectJobsLookup],
-  (getTrades, getJobs) =>
-    memoizeByObject(tradie =>
-      buildDirectorySearchText({
-        tradie,
-        trades: getTrades(tradie),
-        jobs: getJobs(tradie),
-      }),
-    ),
+  [selectSearchTextBuilder, selectJobsLookup],
+  (buildText, getJobs) =>
+    memoizeByObject(tradie => buildText(tradie, getJobs(tradie))),
 );
 
 const selectSortedTradies = createSelector(

@@ -78,6 +78,7 @@ describe('mapContactToTradie', () => {
     ['cell', 'Mobile'],
     ['iPhone', 'Mobile'],
     [null, 'Mobile'],
+    ['\ud83d', 'Mobile'],
     ['work fax', 'Work fax'],
   ])('converts the phone label %j to %s', (label, expected) => {
     const {phones} = mapContact({phoneNumbers: [{label, number: '131234'}]});

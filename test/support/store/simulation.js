@@ -65,6 +65,7 @@ const runSteps = async (steps, backup, assertStep) => {
   const device = await createDevice(LINKED_COLLECTIONS);
   device.storage = createFaultyStorage(device.asyncStorage, faults);
   let app = await launchApp(device);
+  let hasCrashed = false;
 
   for (const [stepIndex, step] of steps.entries()) {
     // The app returns to the foreground.
@@ -86,14 +87,20 @@ const runSteps = async (steps, backup, assertStep) => {
     if (step.shouldRestart || outcome.interruptedChange) {
       app = await launchApp(device);
     }
-    await assertStep({app, previousCollections: collections, ...outcome});
+    hasCrashed ||= outcome.interruptedChange !== undefined;
+    await assertStep({
+      app,
+      previousCollections: collections,
+      hasCrashed,
+      ...outcome,
+    });
   }
 };
 
 /**
  * Runs random sequences of concurrent actions, write failures, crashes and
  * restarts. After each step, calls `assertStep({app, previousCollections,
- * confirmedChanges, interruptedChange})`.
+ * confirmedChanges, interruptedChange, hasCrashed})`.
  */
 export const assertAfterEveryStep = assertStep =>
   assertAsyncProperty(
