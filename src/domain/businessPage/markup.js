@@ -11,9 +11,9 @@ const INLINE_TAG = new RegExp(
   `</?(?:a|abbr|b|em|font|i|img|small|span|strong|sup|u)\\b${TAG_END}`,
   'gi',
 );
-const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+const FORMAT_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
 
-const decodeText = text => decode(text).replace(INVISIBLE_CHARACTERS, '');
+const decodeText = text => decode(text).replace(FORMAT_CHARACTERS, '');
 
 /** Returns a title, attribute or JSON-LD string as one decoded, bounded line. */
 export const decodeValue = value =>

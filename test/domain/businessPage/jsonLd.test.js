@@ -17,6 +17,26 @@ describe('business page JSON-LD', () => {
     expect(parsePage(buildJsonLd(value)).name).toBe('Alder & Co');
   });
 
+  it.each([
+    ['A - Z Plumbing', 'A - Z Plumbing'],
+    ['Smith / Jones Plumbing', 'Smith / Jones Plumbing'],
+    ['Home - Jones Plumbing', 'Jones Plumbing'],
+    ['Plumber - Jones Plumbing', 'Jones Plumbing'],
+  ])('reads the declared name %j as %j', (name, expected) => {
+    expect(parsePage(buildJsonLd({...BUSINESS, name})).name).toBe(expected);
+  });
+
+  it('reads each number in one telephone value', () => {
+    const telephone = '02 5550 1234, 0491 570 006';
+
+    const {phones} = parsePage(buildJsonLd({...BUSINESS, telephone}));
+
+    expect(phones.map(({number}) => number)).toEqual([
+      '02 5550 1234',
+      '0491 570 006',
+    ]);
+  });
+
   it('skips an invalid block', () => {
     const html = `<script type="application/ld+json">{"a":</script>${buildJsonLd(
       BUSINESS,

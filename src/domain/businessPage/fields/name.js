@@ -7,6 +7,8 @@ const MIN_KEY_LENGTH = 5;
 const MAX_NAME_WORD_COUNT = 7;
 
 const SEGMENT_SEPARATOR = /[|•·»—]|:+ | [–~/-]+ |[–-] /;
+// In "A - Z Plumbing" and "Smith / Jones Roofing", the separator joins two words.
+const JOINED_FIRST_WORD = /^([^\s|]+) [–/-] [^|•·»—:–/-]+$/;
 const NAME_AFFIXES =
   /^welcome to | (home ?page|website|[(+]?\d[\d ().-]{8,})$/gi;
 const SYMBOLS = /[®™\u2190-\u2bff]|\ufe0f|[\ud83c-\ud83e][\udc00-\udfff]/g;
@@ -117,6 +119,18 @@ export const findName = (text, page, minScore) => {
     .filter(({score}) => score >= minScore)
     .sort((left, right) => right.score - left.score);
   return best ? truncateText(best.segment, MAX_LENGTH.name) : null;
+};
+
+/** Returns the name in `text`, which its source states to be a name. */
+export const findDeclaredName = (text, page) => {
+  const name = findName(text, page, MIN_NAME_SCORE.declared);
+  const firstWord = JOINED_FIRST_WORD.exec(text)?.[1];
+  const isFirstWordLost =
+    firstWord &&
+    name !== firstWord &&
+    splitSegments(firstWord).length > 0 &&
+    !isSearchPhrase(firstWord);
+  return isFirstWordLost ? truncateText(text, MAX_LENGTH.name) : name;
 };
 
 /** Returns the name in the first copyright notice of `text` that has one, or ''. */

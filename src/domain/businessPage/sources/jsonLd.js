@@ -2,8 +2,8 @@ import {MAX_LENGTH} from '../../limits';
 import {truncateText} from '../../text';
 import {suggestTradeId} from '../../tradeKeywords';
 import {findEmail} from '../fields/email';
-import {findName, isSameBusinessName, MIN_NAME_SCORE} from '../fields/name';
-import {createPhone} from '../fields/phones';
+import {findDeclaredName, isSameBusinessName} from '../fields/name';
+import {createPhone, findPhoneNumbers} from '../fields/phones';
 import {parseWebsite} from '../fields/website';
 import {decodeValue} from '../markup';
 import {collectNodes} from './jsonLdNodes';
@@ -65,6 +65,11 @@ const formatAddress = address =>
     MAX_LENGTH.address,
   );
 
+// One telephone value can list several numbers.
+const parseTelephone = text =>
+  createPhone({number: text.replace(/^tel: ?/i, '')}) ??
+  findPhoneNumbers(text).map(createPhone);
+
 /** Reads the schema.org description of the business. */
 export const readJsonLd = page => {
   const nodes = collectNodes(page.jsonLdBlocks);
@@ -87,14 +92,10 @@ export const readJsonLd = page => {
   ];
   const types = businesses.map(getTypes).join(' ');
   return {
-    name: findName(
-      businesses.map(getName).find(Boolean) ?? '',
-      page,
-      MIN_NAME_SCORE.declared,
-    ),
+    name: findDeclaredName(businesses.map(getName).find(Boolean) ?? '', page),
     phones: contactNodes
       .flatMap(node => getTexts(node.telephone))
-      .map(number => createPhone({number: number.replace(/^tel: ?/i, '')}))
+      .flatMap(parseTelephone)
       .filter(Boolean),
     email: findEmail(
       contactNodes.flatMap(node => getTexts(node.email)).join('\n'),
