@@ -3,22 +3,15 @@ const path = require('node:path');
 const {mergeConfig} = require('@react-native/metro-config');
 const Metro = require('metro');
 const phoneConfig = require('../metro.config');
+const webResolver = require('./webResolver');
 
 const HOST = '127.0.0.1';
 const PORT = Number(process.env.PORT ?? 8080);
 
-// The renderer is the only module that the preview maps.
-const resolveRequest = (context, moduleName, platform) =>
-  context.resolveRequest(
-    {...context, preferNativePlatform: false},
-    moduleName.replace(/^react-native(?=$|\/)/, 'react-native-web'),
-    platform,
-  );
-
 const previewConfig = mergeConfig(phoneConfig, {
   server: {port: PORT},
   watchFolders: [phoneConfig.projectRoot],
-  resolver: {platforms: ['web'], resolveRequest},
+  resolver: webResolver,
   transformer: {
     assetRegistryPath: 'react-native-web/dist/cjs/modules/AssetRegistry',
   },

@@ -37,16 +37,17 @@ export const createFakeNotifications = ({
       return fake.getPermission();
     },
 
-    getScheduledIds: async () => [...fake.scheduled.keys()],
+    getTriggers: async () =>
+      [...fake.scheduled.values()].map(({id, dueAt}) => ({id, dueAt})),
 
     getDisplayedIds: async () => [...fake.displayed.keys()],
 
-    scheduleNotification: async ({id, title, body, timestamp}) => {
+    scheduleNotification: async ({id, title, body, dueAt, timestamp}) => {
       assertNotFailing(id);
       if (!Number.isFinite(timestamp) || timestamp <= Date.now()) {
         throw new Error(`timestamp ${timestamp} is not in the future`);
       }
-      fake.scheduled.set(id, {id, title, body, timestamp});
+      fake.scheduled.set(id, {id, title, body, dueAt, timestamp});
     },
 
     cancelNotification: async id => {

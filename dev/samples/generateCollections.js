@@ -57,7 +57,9 @@ const generateTradie = (random, now) => {
   const hostname = `trade${random.nextDigits(5)}.example`;
   return {
     ...generateBase(random, addDays(now, -random.nextInteger(HISTORY_DAYS))),
-    name: `${random.nextItem(GIVEN_NAMES)} ${familyName}`,
+    name: `${random.nextItem(GIVEN_NAMES)} ${random.nextItem(
+      FAMILY_NAMES,
+    )}-${familyName}`,
     businessName: random.nextBoolean(80)
       ? `${familyName} ${random.nextItem(BUSINESS_SUFFIXES)}`
       : null,

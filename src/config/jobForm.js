@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {toLocalDate} from '~domain/dates';
+import {addYearsToLocalDate, toLocalDate} from '~domain/dates';
 import {MAX_COST_CENTS} from '~domain/limits';
 import {formatAmount, parseAmountCents, parseCostCents} from '~domain/money';
 import {createOptional} from '~domain/schemas/fields';
@@ -8,6 +8,14 @@ import {jobFieldsSchema} from '~domain/schemas/job';
 export const RATING_LABELS = ['Poor', 'Fair', 'Good', 'Very good', 'Excellent'];
 
 export const WARRANTY_YEAR_COUNTS = [1, 2, 5];
+
+/** Returns the warranty end for `newDate`. Only a shortcut's length moves with the job. */
+export const moveWarrantyEndDate = ({date, warrantyEndDate}, newDate) => {
+  const yearCount = WARRANTY_YEAR_COUNTS.find(
+    count => addYearsToLocalDate(date, count) === warrantyEndDate,
+  );
+  return yearCount ? addYearsToLocalDate(newDate, yearCount) : warrantyEndDate;
+};
 
 const describeCostError = text => {
   if (parseAmountCents(text) !== null) {
@@ -54,7 +62,8 @@ export const getJobFormValues = (job, now) => ({
   tradieId: job.tradieId,
   title: job.title ?? '',
   date: job.date ?? toLocalDate(now),
-  cost: Number.isInteger(job.costCents) ? formatAmount(job.costCents) : '',
+  // Ungrouped, because deleting the end of "1,250.00" would leave the valid "1,25".
+  cost: Number.isInteger(job.costCents) ? (job.costCents / 100).toFixed(2) : '',
   description: job.description ?? '',
   rating: job.rating ?? null,
   qualityNote: job.qualityNote ?? '',

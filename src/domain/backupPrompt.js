@@ -1,5 +1,5 @@
 import {addDays} from 'date-fns/addDays';
-import {EPOCH_TIMESTAMP} from './trades';
+import {EPOCH_TIMESTAMP} from './dates';
 
 const PROMPT_INTERVAL_DAYS = 90;
 

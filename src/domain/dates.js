@@ -2,6 +2,8 @@ import {addYears} from 'date-fns/addYears';
 import {lightFormat} from 'date-fns/lightFormat';
 import {parseISO} from 'date-fns/parseISO';
 
+export const EPOCH_TIMESTAMP = new Date(0).toISOString();
+
 // Local dates and times are stored without an offset, so they keep their
 // wall-clock value in any time zone, and they sort as strings. Read them with
 // date-fns parseISO: `new Date('2027-01-09')` is midnight UTC, not local.

@@ -6,26 +6,27 @@ import {getEffectiveTradeIds} from './trades';
 export const sortByName = records =>
   sortByKey(records, record => normalizeText(record.name));
 
-// A tenth of a star outweighs any job count.
-const RATING_WEIGHT = 1e9;
-
-// Each takes a result of summarizeJobs. A null value has the lowest key.
-const SUMMARY_SORT_KEYS = {
-  rating: ({averageRating, jobCount}) =>
-    (averageRating ?? 0) * RATING_WEIGHT + jobCount,
-  lastJob: ({lastJobDate}) => lastJobDate ?? '',
-};
-
-/** Reorders `tradies`, which are sorted by name. Ties keep that order. */
+/** Reorders `tradies`, which are sorted by name. Ties keep that order, and nulls go last. */
 export const sortTradies = (tradies, sortOrder, getJobSummary) => {
-  const getKey = SUMMARY_SORT_KEYS[sortOrder];
-  return getKey
-    ? sortByKey(
-        tradies,
-        tradie => getKey(getJobSummary(tradie)),
-        compareDescending,
-      )
-    : tradies;
+  const sortDescending = (items, field, nullKey) =>
+    sortByKey(
+      items,
+      tradie => getJobSummary(tradie)[field] ?? nullKey,
+      compareDescending,
+    );
+
+  switch (sortOrder) {
+    case 'rating':
+      return sortDescending(
+        sortDescending(tradies, 'jobCount'),
+        'averageRating',
+        0,
+      );
+    case 'lastJob':
+      return sortDescending(tradies, 'lastJobDate', '');
+    default:
+      return tradies;
+  }
 };
 
 /** Keeps the tradies with any of `tradeIds`. An empty list keeps all of them. */

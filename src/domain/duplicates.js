@@ -1,4 +1,4 @@
-import {groupBy} from './collections';
+import {groupBy} from './grouping';
 import {memoizeByObject} from './memoize';
 import {getPhoneSuffix, isSamePhoneNumber} from './phone';
 

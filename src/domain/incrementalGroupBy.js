@@ -1,4 +1,4 @@
-import {groupBy} from './collections';
+import {groupBy} from './grouping';
 
 // An edit removes one item and adds one.
 const MAX_CHANGED_COUNT = 2;

@@ -1,4 +1,4 @@
-import {groupBy} from './collections';
+import {groupBy} from './grouping';
 import {getSiteKey, sortJobsNewestFirst} from './jobs';
 import {memoizeByObject} from './memoize';
 import {buildSearchText, createQueryFilter} from './search';

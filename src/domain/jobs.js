@@ -1,7 +1,8 @@
 import {toLocalDate} from './dates';
 import {createIncrementalGroupBy} from './incrementalGroupBy';
 import {memoizeByObject} from './memoize';
-import {collapseWhitespace, compareAscending, normalizeText} from './text';
+import {collapseWhitespace, normalizeText} from './text';
+import {compareAscending} from './sorting';
 
 export const groupJobsByTradieId = memoizeByObject(
   createIncrementalGroupBy(job => job.tradieId),

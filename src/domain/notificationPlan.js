@@ -1,49 +1,41 @@
 import {parseISO} from 'date-fns/parseISO';
-import {indexById} from './collections';
+import {indexById} from './grouping';
 import {groupReminders} from './reminders';
 
 // Android allows 50 pending notifications and iOS allows 64.
-export const MAX_SCHEDULED_NOTIFICATIONS = 50;
+const MAX_SCHEDULED_COUNT = 50;
 
-const buildNotification = (reminder, tradie) => ({
-  id: reminder.id,
-  title: reminder.title,
+const buildNotification = ({id, title, dueAt}, tradie) => ({
+  id,
+  title,
   body: tradie
     ? `Time to get in touch with ${tradie.name}.`
     : 'This is due now.',
-  timestamp: parseISO(reminder.dueAt).getTime(),
+  dueAt,
+  timestamp: parseISO(dueAt).getTime(),
 });
 
-const collectIds = records => new Set(records.map(record => record.id));
-
 /**
- * Returns the `notifications` to schedule, soonest first, with the ids whose
- * trigger (`triggerIds`) and displayed notification (`displayedIds`) may remain.
- * `previousReminders` are the reminders that the existing triggers came from.
+ * Returns the `notifications` to schedule, soonest first, and predicates for the
+ * existing triggers `{id, dueAt}` and displayed notification ids that may remain.
  */
-export const planNotifications = ({
-  reminders,
-  previousReminders,
-  tradiesById,
-  now,
-}) => {
+export const planNotifications = ({reminders, tradiesById, now}) => {
   const {overdue, upcoming} = groupReminders(reminders, now);
   const notifications = upcoming
-    .slice(0, MAX_SCHEDULED_NOTIFICATIONS)
+    .slice(0, MAX_SCHEDULED_COUNT)
     .map(reminder =>
       buildNotification(reminder, tradiesById.get(reminder.tradieId)),
     );
-
-  // Android can deliver hours late, so an overdue reminder keeps its trigger,
-  // unless the trigger was for another dueAt, as after Undo or Replace.
-  const previousById = indexById(previousReminders);
-  const awaitingDelivery = overdue.filter(
-    ({id, dueAt}) => previousById.get(id)?.dueAt === dueAt,
-  );
+  const notificationsById = indexById(notifications);
+  const overdueById = indexById(overdue);
 
   return {
     notifications,
-    triggerIds: collectIds([...notifications, ...awaitingDelivery]),
-    displayedIds: collectIds(overdue),
+    // Android can deliver hours late, so an overdue reminder keeps its trigger,
+    // unless the trigger is for another dueAt, as after Undo or Replace.
+    shouldKeepTrigger: ({id, dueAt}) =>
+      notificationsById.has(id) ||
+      (overdueById.has(id) && overdueById.get(id).dueAt === dueAt),
+    shouldKeepDisplayed: id => overdueById.has(id),
   };
 };

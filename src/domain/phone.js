@@ -14,9 +14,34 @@ const LEADING_PLUS = /^[^\d]*[+＋]/;
 // The exit codes of Australia, North America and most other countries.
 const EXIT_CODE = /^(0011|011|00)/;
 const EXTENSION = /(?:ext\.?|extension|x|[#,;])\s*\d{1,6}#?$/i;
-// After eight digits, a word, a bracket or a spaced slash starts a remark or a
-// second number: "0400 000 111 (after 5pm)".
-const NUMBER_BEFORE_REMARK = /^((?:\D*\d){8}.*?)(?:[a-z(#,;]| \/)/i;
+const BRACKETED_REMARK = /\([^()a-z]*[a-z][^()]*\)/gi;
+// What can follow the eighth digit without being part of the number.
+const REMARK_STARTS = [
+  /[a-z(#,;]/, // 0400 000 111 ask for Jo
+  / [-–] \d{1,2} ?[a-z/]/, // 0400 000 111 - 24 hrs
+  / \/|\/(?:\D*\d){8}/, // 5550 1234/0400 000 111
+];
+const NUMBER_BEFORE_REMARK = new RegExp(
+  `^((?:\\D*\\d){8}.*?)(?:${REMARK_STARTS.map(({source}) => source).join(
+    '|',
+  )})`,
+  'i',
+);
+// "1300 PLUMBER" or "1-800-FIX-TAPS".
+const PHONEWORD =
+  /^(?:1[38]00|(?:\+?1[ -]?)?8\d\d)[ -]?(?:\d[ -]?){0,3}[a-z][a-z\d -]*$/i;
+const KEYPAD_LETTERS = [
+  '',
+  '',
+  'abc',
+  'def',
+  'ghi',
+  'jkl',
+  'mno',
+  'pqrs',
+  'tuv',
+  'wxyz',
+];
 // "(0)" marks a trunk prefix that is omitted after a calling code.
 const OPTIONAL_TRUNK_PREFIX = /(\d\D*)\(0\)/;
 const NON_ASCII = /[\u0080-\uffff]/;
@@ -26,10 +51,20 @@ const SUFFIX_LENGTH = 6;
 export const getPhoneDigits = number =>
   NON_ASCII.test(number) ? parseDigits(number) : number.replace(/\D/g, '');
 
+const getKeypadDigit = letter =>
+  KEYPAD_LETTERS.findIndex(letters => letters.includes(letter.toLowerCase()));
+
+const extractMainNumber = number => {
+  const text = number.replace(BRACKETED_REMARK, '').trim();
+  if (PHONEWORD.test(text)) {
+    return text.replace(/[a-z]/gi, getKeypadDigit);
+  }
+  return NUMBER_BEFORE_REMARK.exec(text)?.[1] ?? text.replace(EXTENSION, '');
+};
+
 /** Returns the digits of `number` without an extension or remark, keeping a leading plus. */
 export const getDialString = number => {
-  const mainNumber =
-    NUMBER_BEFORE_REMARK.exec(number)?.[1] ?? number.replace(EXTENSION, '');
+  const mainNumber = extractMainNumber(number);
   const digits = getPhoneDigits(
     mainNumber.replace(OPTIONAL_TRUNK_PREFIX, '$1'),
   );
@@ -50,7 +85,7 @@ export const getNationalDigits = number => {
 
 /** Returns the trailing digits that every form of `number` has in common. */
 export const getPhoneSuffix = number =>
-  getPhoneDigits(number).slice(-SUFFIX_LENGTH);
+  getPhoneDigits(extractMainNumber(number)).slice(-SUFFIX_LENGTH);
 
 const parseInternationalNumber = number => {
   const dialString = getDialString(number);
@@ -83,6 +118,7 @@ export const isSamePhoneNumber = (left, right) => {
   }
   return (
     getPhoneDigits(left) === getPhoneDigits(right) ||
+    getDialString(left) === getDialString(right) ||
     isInternationalFormOf(left, right) ||
     isInternationalFormOf(right, left)
   );

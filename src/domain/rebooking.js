@@ -2,8 +2,9 @@ import {addDays} from 'date-fns/addDays';
 import {toLocalDate} from './dates';
 import {MAX_LENGTH} from './limits';
 import {getNextOccurrence} from './recurrence';
-import {groupReminders} from './reminders';
+import {groupReminders, isDueSoon} from './reminders';
 import {normalizeText, truncateText} from './text';
+import {UNASSIGNED_TRADE} from './trades';
 
 const REBOOK_PREFIX = /^rebook:?\s+(?=\S)/i;
 
@@ -28,18 +29,27 @@ const getWorkKey = ({title}) =>
 const buildDueAt = (localDate, hour) =>
   `${localDate}T${String(hour).padStart(2, '0')}:00:00`;
 
-/** `firstTrade` is ignored when the tradie has no trades. */
+const GENERIC_TRADE_IDS = [UNASSIGNED_TRADE.id, 'other'];
+
 export const getDefaultReminderTitle = (tradie, firstTrade) =>
-  buildRebookTitle(tradie.tradeIds.length > 0 ? firstTrade.name : tradie.name);
+  buildRebookTitle(
+    GENERIC_TRADE_IDS.includes(firstTrade.id) ? tradie.name : firstTrade.name,
+  );
 
 export const getDefaultDueAt = (hour, now) =>
   buildDueAt(toLocalDate(addDays(now, 1)), hour);
 
 /** Returns the Job Form values for the work that `reminder` was about. */
-export const draftJobFromReminder = reminder => ({
-  tradieId: reminder.tradieId,
-  title: reminder.title.replace(REBOOK_PREFIX, ''),
-});
+export const draftJobFromReminder = (reminder, tradie, firstTrade) => {
+  const subject = reminder.title.replace(REBOOK_PREFIX, '');
+  // The subject of a default title is a trade or a person rather than work.
+  const isDefaultTitle =
+    reminder.title === getDefaultReminderTitle(tradie, firstTrade);
+  return {
+    tradieId: tradie.id,
+    title: isDefaultTitle ? `${subject} visit` : subject,
+  };
+};
 
 /** Returns the Reminder Form values for the next anniversary of `job`. */
 export const draftReminderFromJob = (job, hour, now) => ({
@@ -54,8 +64,8 @@ export const draftReminderFromJob = (job, hour, now) => ({
 
 /**
  * Returns what to offer after `job` is logged: `{type: 'complete', reminder}`
- * for an overdue reminder of its tradie, `{type: 'none'}` when this work
- * already has an upcoming reminder, and otherwise `{type: 'rebook'}`.
+ * for a reminder that it may fulfil, `{type: 'none'}` when this work already has
+ * a distant reminder, and otherwise `{type: 'rebook'}`.
  */
 export const chooseJobFollowUp = (job, reminders, now) => {
   const {overdue, upcoming} = groupReminders(
@@ -63,11 +73,12 @@ export const chooseJobFollowUp = (job, reminders, now) => {
     now,
   );
   const isSameWork = reminder => getWorkKey(reminder) === getWorkKey(job);
+  const reminder = [...overdue, ...upcoming].find(isSameWork) ?? overdue[0];
 
-  if (upcoming.some(isSameWork) && !overdue.some(isSameWork)) {
-    return {type: 'none'};
+  if (!reminder) {
+    return {type: 'rebook'};
   }
-  return overdue.length > 0
-    ? {type: 'complete', reminder: overdue.find(isSameWork) ?? overdue[0]}
-    : {type: 'rebook'};
+  return isDueSoon(reminder, now)
+    ? {type: 'complete', reminder}
+    : {type: 'none'};
 };

@@ -1,6 +1,13 @@
+import {addDays} from 'date-fns/addDays';
 import {toLocalDateTime} from './dates';
 import {memoizeByObject} from './memoize';
-import {compareAscending} from './text';
+import {compareAscending} from './sorting';
+
+const DUE_SOON_DAYS = 30;
+
+/** Also true for an overdue reminder. */
+export const isDueSoon = ({dueAt}, now) =>
+  dueAt <= toLocalDateTime(addDays(now, DUE_SOON_DAYS));
 
 const sortByDueAt = memoizeByObject(reminders =>
   [...reminders].sort((left, right) =>

@@ -1,5 +1,12 @@
-import {groupBy} from './collections';
-import {compareAscending} from './text';
+import {groupBy} from './grouping';
+
+/** Orders two strings by code unit, or two numbers by value. */
+export const compareAscending = (left, right) => {
+  if (left < right) {
+    return -1;
+  }
+  return left > right ? 1 : 0;
+};
 
 export const compareDescending = (left, right) => compareAscending(right, left);
 

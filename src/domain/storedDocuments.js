@@ -1,3 +1,4 @@
+import {z} from 'zod';
 import {COLLECTION_NAMES} from './collections';
 import {groupJobsByTradieId} from './jobs';
 import {jobSchema} from './schemas/job';
@@ -23,6 +24,9 @@ export class NewerSchemaError extends Error {
 // with the shape that this version writes is used as stored; any other goes
 // through its schema, which fills in the defaults or throws.
 
+const LOCAL_DATE = z.regexes.date;
+const LOCAL_DATE_TIME = z.regexes.datetime({local: true});
+
 const isOptionalText = value => value === null || typeof value === 'string';
 
 const hasTradieShape = tradie =>
@@ -42,7 +46,7 @@ const hasTradieShape = tradie =>
 
 const hasJobShape = job =>
   typeof job.id === 'string' &&
-  typeof job.date === 'string' &&
+  LOCAL_DATE.test(job.date) &&
   typeof job.title === 'string' &&
   typeof job.createdAt === 'string' &&
   typeof job.updatedAt === 'string' &&
@@ -51,12 +55,12 @@ const hasJobShape = job =>
   isOptionalText(job.description) &&
   isOptionalText(job.qualityNote) &&
   isOptionalText(job.siteName) &&
-  isOptionalText(job.warrantyEndDate);
+  (job.warrantyEndDate === null || LOCAL_DATE.test(job.warrantyEndDate));
 
 const hasReminderShape = reminder =>
   typeof reminder.id === 'string' &&
   typeof reminder.title === 'string' &&
-  typeof reminder.dueAt === 'string' &&
+  LOCAL_DATE_TIME.test(reminder.dueAt) &&
   typeof reminder.repeatDayOfMonth === 'number' &&
   typeof reminder.createdAt === 'string' &&
   typeof reminder.updatedAt === 'string' &&
@@ -64,7 +68,7 @@ const hasReminderShape = reminder =>
   REMINDER_REPEATS.includes(reminder.repeat) &&
   REMINDER_STATUSES.includes(reminder.status);
 
-const parseRecords = (text, schema, hasShape) =>
+const parseStoredRecords = (text, schema, hasShape) =>
   JSON.parse(text).map(record =>
     hasShape(record) ? record : schema.parse(record),
   );
@@ -103,10 +107,14 @@ export const parseStoredDocuments = documents => {
     throw new Error(`Stored document "${missingName}" is missing`);
   }
   const collections = {
-    tradies: parseRecords(documents.tradies, tradieSchema, hasTradieShape),
+    tradies: parseStoredRecords(
+      documents.tradies,
+      tradieSchema,
+      hasTradieShape,
+    ),
     trades: tradeSchema.array().parse(JSON.parse(documents.trades)),
-    jobs: parseRecords(documents.jobs, jobSchema, hasJobShape),
-    reminders: parseRecords(
+    jobs: parseStoredRecords(documents.jobs, jobSchema, hasJobShape),
+    reminders: parseStoredRecords(
       documents.reminders,
       reminderSchema,
       hasReminderShape,

@@ -45,11 +45,3 @@ export const collapseWhitespace = text => text.replace(/\s+/g, ' ').trim();
 /** Cuts `text` to `maxLength` code units without splitting a surrogate pair. */
 export const truncateText = (text, maxLength) =>
   text.slice(0, maxLength).replace(TRAILING_HIGH_SURROGATE, '').trimEnd();
-
-/** Orders two strings by code unit, or two numbers by value. */
-export const compareAscending = (left, right) => {
-  if (left < right) {
-    return -1;
-  }
-  return left > right ? 1 : 0;
-};

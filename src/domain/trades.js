@@ -1,6 +1,5 @@
+import {EPOCH_TIMESTAMP} from './dates';
 import {collapseWhitespace} from './text';
-
-export const EPOCH_TIMESTAMP = new Date(0).toISOString();
 
 // The ids are part of the stored format: backups from different phones share them.
 export const BUILT_IN_TRADES = [
@@ -47,8 +46,6 @@ export const getNextSortOrder = trades =>
 /** Returns the tradie's trade ids, or the id of UNASSIGNED_TRADE if it has none. */
 export const getEffectiveTradeIds = ({tradeIds}) =>
   tradeIds.length > 0 ? tradeIds : [UNASSIGNED_TRADE.id];
-
-export const getPrimaryTradeId = tradie => getEffectiveTradeIds(tradie)[0];
 
 /** Returns a Map from trade id to tradie count. A tradie counts under each trade. */
 export const countTradiesByTrade = tradies => {

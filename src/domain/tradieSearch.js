@@ -18,8 +18,9 @@ export const buildTradieSearchText = tradie =>
     tradie.notes,
   ]);
 
+// The plural also contains the singular, so "plumbers" and "plumber" both match.
 export const getTradeSearchText = memoizeByObject(trade =>
-  normalizeText(trade.name),
+  normalizeText(`${trade.name}s`),
 );
 
 /** Returns all the text that a Directory search matches for one tradie. */
@@ -28,7 +29,12 @@ export const buildDirectorySearchText = ({tradie, trades, jobs}) =>
     .concat(trades.map(getTradeSearchText))
     .join('\n');
 
-const listHiddenFields = (tradie, jobs) => [
+const listHiddenFields = ({tradie, trades, jobs}) => [
+  ...trades.slice(1).map(trade => ({
+    field: 'trade',
+    text: trade.name,
+    searchText: getTradeSearchText(trade),
+  })),
   ...sortJobsNewestFirst(jobs).map(job => ({
     field: 'job',
     text: job.title,
@@ -61,7 +67,7 @@ export const findSearchExcerpt = ({tradie, trades, jobs}, query) => {
   }
   const countTerms = ({text, searchText = normalizeText(text)}) =>
     terms.filter(term => searchText.includes(term)).length;
-  const best = listHiddenFields(tradie, jobs)
+  const best = listHiddenFields({tradie, trades, jobs})
     .map(candidate => ({...candidate, termCount: countTerms(candidate)}))
     .reduce((left, right) => (right.termCount > left.termCount ? right : left));
   if (best.termCount === 0) {

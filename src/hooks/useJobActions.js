@@ -12,6 +12,8 @@ import useCommit from './useCommit';
 import useReminderActions from './useReminderActions';
 import useSettings from './useSettings';
 
+const SAVED_TOAST = {message: 'Job saved'};
+
 /** Each write resolves to false after showing "Couldn't save". */
 const useJobActions = () => {
   const store = useStore();
@@ -40,7 +42,7 @@ const useJobActions = () => {
     switch (type) {
       case 'complete':
         return {
-          message: `Job saved. “${reminder.title}” is overdue.`,
+          message: `Job saved. “${reminder.title}” is due.`,
           actions: [
             {
               label: 'Mark reminder done',
@@ -50,22 +52,23 @@ const useJobActions = () => {
         };
       case 'rebook':
         return {
-          message: 'Job saved',
+          ...SAVED_TOAST,
           actions: [
             {label: 'Remind me to rebook', onPress: () => openRebookForm(job)},
           ],
         };
       default:
-        return {message: 'Job saved'};
+        return SAVED_TOAST;
     }
   };
 
   return {
     openRebookForm,
-    createJob: async fields => {
+    /** `isRebooked` means that the next reminder for this work already exists. */
+    createJob: async (fields, {isRebooked}) => {
       const isSaved = await commit(addJob({id: generateId(), fields}));
       if (isSaved) {
-        showToast(buildSavedToast(fields));
+        showToast(isRebooked ? SAVED_TOAST : buildSavedToast(fields));
       }
       return isSaved;
     },

@@ -39,11 +39,13 @@ const useNotificationPermission = () => {
     }
   };
 
+  /** Resolves to whether permission is granted. */
   const requestPermission = async () => {
     const isGranted = await dispatch(requestNotificationPermission());
     if (isGranted && isAndroid && !settings.hasSeenHibernationNotice) {
       await explainHibernation();
     }
+    return isGranted;
   };
 
   return {

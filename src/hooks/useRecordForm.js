@@ -21,7 +21,12 @@ const DISCARD_DIALOG = {
  * other way than `close` or `discard` asks first. A save in progress cannot be
  * discarded, so the form stays open until it ends.
  */
-const useRecordForm = ({schema, defaultValues, onSubmit}) => {
+const useRecordForm = ({
+  schema,
+  defaultValues,
+  hasUnsavedDefaults = false,
+  onSubmit,
+}) => {
   const navigation = useNavigation();
   const {showDialog} = useOverlay();
   const {dismissToast} = useToast();
@@ -43,7 +48,8 @@ const useRecordForm = ({schema, defaultValues, onSubmit}) => {
     }
   });
 
-  usePreventRemove(form.formState.isDirty || isSaving, async ({data}) => {
+  const hasChanges = form.formState.isDirty || hasUnsavedDefaults;
+  usePreventRemove(hasChanges || isSaving, async ({data}) => {
     if (
       isClosedRef.current ||
       (!isSaving && (await showDialog(DestructiveDialog, DISCARD_DIALOG)))

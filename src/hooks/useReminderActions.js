@@ -12,7 +12,11 @@ import {
   restoreReminder,
   updateReminder,
 } from '~redux/actions';
-import {selectReminder} from '~redux/selectors/collections';
+import {
+  selectReminder,
+  selectTradesLookup,
+  selectTradiesById,
+} from '~redux/selectors/collections';
 import {openScreen} from '~routes/navigationRef';
 import {ROUTES} from '~routes/routeNames';
 import {formatDate} from '~utils/format';
@@ -23,13 +27,15 @@ const DOUBLE_TAP_MS = 400;
 const describeDone = ({status, dueAt}) =>
   status === 'done' ? 'Marked as done' : `Next due ${formatDate(dueAt)}`;
 
-const createLogJobAction = reminder => ({
-  label: 'Log job',
-  onPress: () =>
-    openScreen(ROUTES.jobForm, {
-      draft: draftJobFromReminder(reminder),
-    }),
-});
+const createLogJobAction = (state, reminder) => {
+  const tradie = selectTradiesById(state).get(reminder.tradieId);
+  const [firstTrade] = selectTradesLookup(state)(tradie);
+  const params = {
+    draft: draftJobFromReminder(reminder, tradie, firstTrade),
+    isRebooked: reminder.repeat !== 'none',
+  };
+  return {label: 'Log job', onPress: () => openScreen(ROUTES.jobForm, params)};
+};
 
 const useReminderActions = () => {
   const store = useStore();
@@ -84,7 +90,9 @@ const useReminderActions = () => {
         reminder,
         markReminderDone,
         describeDone,
-        reminder.tradieId && !isJobLogged ? [createLogJobAction(reminder)] : [],
+        reminder.tradieId && !isJobLogged
+          ? [createLogJobAction(store.getState(), reminder)]
+          : [],
       ),
     markSnoozed: reminder =>
       commitWithUndo(

@@ -7,7 +7,7 @@ import {useToast} from '~context/ToastContext';
 import {currencySymbolSchema} from '~domain/schemas/settings';
 import {updateSettings} from '~redux/actions';
 import {selectCollections} from '~redux/selectors/collections';
-import {deleteAllData} from '~redux/thunks/backup';
+import {deleteAllData} from '~redux/thunks/deleteAllData';
 import {commitChange} from '~redux/thunks/commitChange';
 import {formatRecordCounts} from '~utils/format';
 import useSettings from './useSettings';

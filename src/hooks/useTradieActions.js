@@ -1,7 +1,7 @@
 import {useStore} from 'react-redux';
 import {useServices} from '~context/ServicesContext';
 import {findDuplicateTradie} from '~domain/duplicates';
-import {addTradies, deleteTradie, updateTradie} from '~redux/actions';
+import {addTradies, updateTradie} from '~redux/actions';
 import {selectTradies} from '~redux/selectors/collections';
 import useCommit from './useCommit';
 
@@ -22,7 +22,6 @@ const useTradieActions = () => {
         : null;
     },
     saveTradie: (id, fields) => commit(updateTradie({id, fields})),
-    removeTradie: id => commit(deleteTradie({id})),
   };
 };
 

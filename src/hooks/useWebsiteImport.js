@@ -22,9 +22,12 @@ const useWebsiteImport = () => {
       return {status: 'invalid'};
     }
     abortControllerRef.current = new AbortController();
-    const {status, html} = await pages.fetchPage(url, {
+    const {status, html, cause} = await pages.fetchPage(url, {
       signal: abortControllerRef.current.signal,
     });
+    if (status === 'failed') {
+      logError(cause);
+    }
     if (status !== 'loaded') {
       return {status};
     }

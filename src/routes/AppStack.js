@@ -2,7 +2,7 @@ import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useState} from 'react';
 import {useTheme} from '~context/ThemeContext';
-import useNotificationPress from '~hooks/useNotificationPress';
+import useReminderNotificationTap from '~hooks/useReminderNotificationTap';
 import CompareScreen from '~screens/compare/CompareScreen';
 import DirectoryScreen from '~screens/directory/DirectoryScreen';
 import ContactPickerScreen from '~screens/import/ContactPickerScreen';
@@ -22,6 +22,12 @@ import {ROUTES} from './routeNames';
 import {overrideStackRouter} from './stackRouter';
 
 const Stack = createNativeStackNavigator();
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // The full-width back swipe of iOS 26 would compete with swipeable rows.
+  fullScreenGestureEnabled: false,
+};
 
 const SCREENS = {
   [ROUTES.directory]: DirectoryScreen,
@@ -50,7 +56,7 @@ const openReminderTarget = reminder => {
 const AppStack = () => {
   const theme = useTheme();
   const [isReady, setIsReady] = useState(false);
-  useNotificationPress(isReady, openReminderTarget);
+  useReminderNotificationTap(isReady, openReminderTarget);
 
   return (
     <NavigationContainer
@@ -61,7 +67,7 @@ const AppStack = () => {
       <Stack.Navigator
         initialRouteName={ROUTES.directory}
         UNSTABLE_router={overrideStackRouter}
-        screenOptions={{headerShown: false}}>
+        screenOptions={SCREEN_OPTIONS}>
         {Object.entries(SCREENS).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

@@ -39,18 +39,24 @@ const getPermission = async () =>
 const requestPermission = async () =>
   resolvePermission(await notifee.requestPermission());
 
+const getTriggers = async () =>
+  (await notifee.getTriggerNotifications()).map(({notification}) => ({
+    id: notification.id,
+    dueAt: notification.data.dueAt,
+  }));
+
 const getDisplayedIds = async () =>
   (await notifee.getDisplayedNotifications()).map(({id}) => id);
 
 /** Replaces any trigger with the same `id`. Rejects when `timestamp` is in the past. */
-const scheduleNotification = async ({id, title, body, timestamp}) => {
+const scheduleNotification = async ({id, title, body, dueAt, timestamp}) => {
   await notifee.createChannel(CHANNEL);
   await notifee.createTriggerNotification(
     {
       id,
       title: escapeText(title),
       body: body ? escapeText(body) : undefined,
-      data: {timestamp: String(timestamp)},
+      data: {dueAt},
       android: {
         channelId: CHANNEL.id,
         smallIcon: 'ic_notification',
@@ -70,9 +76,9 @@ export const createNotificationService = () => {
   const pressedKeys = new Set();
 
   // One press can arrive both as an event and as the initial notification. The
-  // timestamp distinguishes it from a press on a later occurrence of that id.
+  // dueAt distinguishes it from a press on a later occurrence of that id.
   const handlePress = ({id, data}) => {
-    const key = `${id}:${data?.timestamp}`;
+    const key = `${id}:${data?.dueAt}`;
     if (!pressedKeys.has(key)) {
       pressedKeys.add(key);
       pressEmitter.emitPress(id);
@@ -99,7 +105,7 @@ export const createNotificationService = () => {
   return {
     getPermission,
     requestPermission,
-    getScheduledIds: () => notifee.getTriggerNotificationIds(),
+    getTriggers,
     getDisplayedIds,
     scheduleNotification,
     cancelNotification: id => notifee.cancelTriggerNotification(id),

@@ -2,7 +2,7 @@ const NAVY = '#10375C';
 const ORANGE = '#F2A154';
 const WHITE = '#FFFFFF';
 
-const sharedColors = {
+const commonColors = {
   accent: ORANGE,
   onAccent: NAVY,
   onHeader: WHITE,
@@ -19,7 +19,7 @@ const sharedColors = {
 };
 
 export const lightColors = {
-  ...sharedColors,
+  ...commonColors,
   background: '#F7F9FC',
   surface: WHITE,
   border: '#E2E8F0',
@@ -42,7 +42,7 @@ export const lightColors = {
 };
 
 export const darkColors = {
-  ...sharedColors,
+  ...commonColors,
   background: '#0F172A',
   surface: '#1E293B',
   border: '#334155',

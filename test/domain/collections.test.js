@@ -4,12 +4,7 @@ import {
   buildTrade,
   buildTradie,
 } from '~dev/samples/builders';
-import {
-  createInitialCollections,
-  groupBy,
-  hasUserRecords,
-  indexById,
-} from '~domain/collections';
+import {createInitialCollections, hasUserRecords} from '~domain/collections';
 
 describe('createInitialCollections', () => {
   it('has the built-in trades in order', () => {
@@ -52,24 +47,5 @@ describe('hasUserRecords', () => {
     ['a custom trade', {customTrades: [buildTrade()]}, true],
   ])('classifies %s', (_, records, expected) => {
     expect(hasUserRecords(buildCollections(records))).toBe(expected);
-  });
-});
-
-describe('indexById', () => {
-  it('maps each id to its record', () => {
-    const record = {id: '__proto__'};
-
-    expect([...indexById([record])]).toEqual([['__proto__', record]]);
-  });
-});
-
-describe('groupBy', () => {
-  it('keeps the order of keys and of items', () => {
-    const groups = groupBy(['b1', 'a1', 'b2'], item => item[0]);
-
-    expect([...groups]).toEqual([
-      ['b', ['b1', 'b2']],
-      ['a', ['a1']],
-    ]);
   });
 });

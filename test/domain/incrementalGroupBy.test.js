@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {groupBy} from '~domain/collections';
+import {groupBy} from '~domain/grouping';
 import {createIncrementalGroupBy} from '~domain/incrementalGroupBy';
 import {assertProperty} from '../support/arbitraries';
 

@@ -1,5 +1,5 @@
 import {buildJob} from '~dev/samples/builders';
-import {groupBy} from '~domain/collections';
+import {groupBy} from '~domain/grouping';
 import {
   buildJobLog,
   filterMonthsBySite,

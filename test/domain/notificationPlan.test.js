@@ -1,13 +1,12 @@
 import {buildReminder, buildTradie} from '~dev/samples/builders';
-import {indexById} from '~domain/collections';
+import {indexById} from '~domain/grouping';
 import {planNotifications} from '~domain/notificationPlan';
 
 const overdue = buildReminder({id: 'overdue', dueAt: '2027-01-01T09:00:00'});
 
-const buildPlan = (reminders, previousReminders = reminders) =>
+const buildPlan = reminders =>
   planNotifications({
     reminders,
-    previousReminders,
     tradiesById: indexById([buildTradie({id: 'sam'})]),
     now: new Date('2027-01-09T00:00:00Z'),
   });
@@ -43,18 +42,22 @@ describe('planNotifications', () => {
     expect(buildPlan([overdue, done]).notifications).toEqual([]);
   });
 
-  it('keeps the trigger of an unchanged overdue reminder', () => {
-    expect([...buildPlan([overdue]).triggerIds]).toEqual(['overdue']);
-  });
+  it.each([
+    ['its own dueAt', overdue.dueAt, true],
+    ['another dueAt', '2028-01-01T09:00:00', false],
+  ])("decides on an overdue reminder's trigger for %s", (_, dueAt, isKept) => {
+    const {shouldKeepTrigger} = buildPlan([overdue]);
 
-  it('drops the trigger of an overdue reminder that had another dueAt', () => {
-    const previous = {...overdue, dueAt: '2028-01-01T09:00:00'};
-
-    expect([...buildPlan([overdue], [previous]).triggerIds]).toEqual([]);
+    expect(shouldKeepTrigger({id: 'overdue', dueAt})).toBe(isKept);
   });
 
   it('keeps the displayed notifications of overdue reminders only', () => {
-    expect([...buildPlan([overdue, buildReminder()]).displayedIds]).toEqual([
+    const {shouldKeepDisplayed} = buildPlan([
+      overdue,
+      buildReminder({id: 'upcoming'}),
+    ]);
+
+    expect(['overdue', 'upcoming'].filter(shouldKeepDisplayed)).toEqual([
       'overdue',
     ]);
   });

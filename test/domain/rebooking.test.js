@@ -25,12 +25,11 @@ describe('REMINDER_SUGGESTIONS', () => {
 
 describe('getDefaultReminderTitle', () => {
   it.each([
-    [['plumber'], 'Plumber', 'Rebook Plumber'],
-    [[], 'Unassigned', 'Rebook Sam Reed'],
-  ])('names a tradie with the trades %j', (tradeIds, name, expected) => {
-    expect(getDefaultReminderTitle(buildTradie({tradeIds}), {name})).toBe(
-      expected,
-    );
+    ['plumber', 'Plumber', 'Rebook Plumber'],
+    ['other', 'Other', 'Rebook Sam Reed'],
+    ['unassigned', 'Unassigned', 'Rebook Sam Reed'],
+  ])('names a tradie whose first trade is %s', (id, name, expected) => {
+    expect(getDefaultReminderTitle(buildTradie(), {id, name})).toBe(expected);
   });
 });
 
@@ -51,8 +50,15 @@ describe('draftJobFromReminder', () => {
     ['Pest inspection', 'Pest inspection'],
     ['Rebooking fee', 'Rebooking fee'],
     ['Rebook', 'Rebook'],
+    ['Rebook Plumber', 'Plumber visit'],
   ])('converts the title %j to %j', (title, expected) => {
-    expect(draftJobFromReminder({title, tradieId: 'sam'})).toEqual({
+    expect(
+      draftJobFromReminder(
+        {title},
+        buildTradie({id: 'sam'}),
+        BUILT_IN_TRADES[0],
+      ),
+    ).toEqual({
       title: expected,
       tradieId: 'sam',
     });
@@ -98,6 +104,11 @@ describe('chooseJobFollowUp', () => {
       {dueAt: PAST, tradieId: 'jo'},
     ],
     ['complete', 'an overdue reminder', {dueAt: PAST}],
+    [
+      'complete',
+      'a reminder for this work next week',
+      {title: 'Gutter clean', dueAt: '2027-01-15T09:00:00'},
+    ],
     [
       'none',
       'an upcoming reminder for this work',

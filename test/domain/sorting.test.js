@@ -1,7 +1,7 @@
-import {compareDescending, sortByKey} from '~domain/sorting';
+import {compareAscending, compareDescending, sortByKey} from '~domain/sorting';
 
 describe('sortByKey', () => {
-  it('sorts string keys in ascending order and keeps the order of ties', () => {
+  it('sorts string keys stably', () => {
     expect(sortByKey(['b2', 'a1', 'b1'], item => item[0])).toEqual([
       'a1',
       'b2',
@@ -15,5 +15,16 @@ describe('sortByKey', () => {
       '10',
       '9',
     ]);
+  });
+});
+
+describe('compareAscending', () => {
+  it.each([
+    ['a', 'b', -1],
+    ['b', 'a', 1],
+    ['a', 'a', 0],
+    [9, 10, -1],
+  ])('orders %j and %j as %i', (left, right, expected) => {
+    expect(compareAscending(left, right)).toBe(expected);
   });
 });

@@ -1,9 +1,4 @@
-import {
-  collapseWhitespace,
-  compareAscending,
-  normalizeText,
-  truncateText,
-} from '~domain/text';
+import {collapseWhitespace, normalizeText, truncateText} from '~domain/text';
 
 describe('normalizeText', () => {
   it.each([
@@ -40,16 +35,5 @@ describe('truncateText', () => {
     ['Sam🔧', 5, 'Sam🔧'],
   ])('cuts %s at %i code units to %s', (text, maxLength, expected) => {
     expect(truncateText(text, maxLength)).toBe(expected);
-  });
-});
-
-describe('compareAscending', () => {
-  it.each([
-    ['a', 'b', -1],
-    ['b', 'a', 1],
-    ['a', 'a', 0],
-    [9, 10, -1],
-  ])('orders %j and %j as %i', (left, right, expected) => {
-    expect(compareAscending(left, right)).toBe(expected);
   });
 });

@@ -123,3 +123,15 @@ describe('the comparison', () => {
     expect(listLabels(/^Open /)).toEqual(['Open Sam Reed', 'Open Priya Nair']);
   });
 });
+
+it('keeps the selection on return from Compare', async () => {
+  await pressControl('Priya Nair', 'Compare 2 tradies', 'Back');
+
+  expect(getControl('Priya Nair')).toBeChecked();
+});
+
+it('ends the selection on a visit to another screen', async () => {
+  await pressControl('Settings', 'Back');
+
+  expect(screen.queryAllByRole('checkbox')).toEqual([]);
+});

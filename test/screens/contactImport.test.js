@@ -242,3 +242,12 @@ describe('the trade step', () => {
     expect(getControl('Remove Electrician from Dave Sparky')).toBeVisible();
   });
 });
+
+it('keeps an assigned trade after going back for another contact', async () => {
+  await openContacts();
+  await pressControl('Dave Sparky', 'Next', 'Set Dave Sparky to Electrician');
+
+  await pressControl('Back', 'Aisha Karim', 'Next');
+
+  expect(getControl('Remove Electrician from Dave Sparky')).toBeVisible();
+});

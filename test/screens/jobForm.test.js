@@ -221,3 +221,12 @@ describe('the warranty', () => {
     expect(screen.queryByText(/Under warranty/)).not.toBeOnTheScreen();
   });
 });
+
+it('moves a warranty shortcut with the job date', async () => {
+  const app = await openNewJob();
+  await pressControl('More details', '2 years');
+
+  await pickDate('Date', '2024-03-01');
+
+  expect((await saveJob(app)).warrantyEndDate).toBe('2026-03-01');
+});

@@ -70,8 +70,14 @@ describe('after a denial', () => {
     expect(screen.getByText(BANNER_TEXT)).toBeVisible();
   });
 
+  it('the toast opens system Settings from a screen with no banner', async () => {
+    await pressControl('Back', 'Open Settings');
+
+    expect(app.links.settingsOpenCount).toBe(1);
+  });
+
   it('the banner opens system Settings', async () => {
-    await pressControl('Open Settings');
+    await pressControl('Dismiss message', 'Open Settings');
 
     expect(app.links.settingsOpenCount).toBe(1);
   });

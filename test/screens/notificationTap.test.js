@@ -121,7 +121,7 @@ describe('a tap in a running app', () => {
     await pressControl('Add tradie');
     await tapNotification(app, 'linked');
 
-    await pressControl('More actions', 'Log a job');
+    await pressControl('More actions', 'Add a job');
 
     expect(getTitle()).toBe('New job');
   });

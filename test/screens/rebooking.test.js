@@ -61,6 +61,16 @@ describe('after Done', () => {
     expect(queryControl('Remind me to rebook')).not.toBeOnTheScreen();
   });
 
+  it('offers no second reminder for a retitled job', async () => {
+    await openDetail({reminders: [OVERDUE_REMINDER]});
+    await pressControl('Mark Rebook Tank flush done', 'Log job');
+    await fillFields({Title: 'New anode'});
+
+    await pressControl('Save job');
+
+    expect(queryControl('Remind me to rebook')).not.toBeOnTheScreen();
+  });
+
   it('offers no "Log job" for a reminder without a tradie', async () => {
     await renderApp({reminders: [buildReminder()]});
 

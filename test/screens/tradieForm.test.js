@@ -157,7 +157,7 @@ describe('a new tradie', () => {
 });
 
 describe('an edited tradie', () => {
-  it('returns to Detail with the change, and is not their own duplicate', async () => {
+  it('returns to Detail with the change', async () => {
     await pressControl('Sam Reed', 'Edit tradie');
     await fillFields({Name: 'Samuel Reed'});
 

@@ -142,3 +142,11 @@ describe('a slow request', () => {
     expect(getTitle()).toBe('Reminders');
   });
 });
+
+it('asks before closing the form discards the found details', async () => {
+  await fetchAddress('example.com');
+
+  await pressControl('Close form');
+
+  expect(getTitle()).toBe('Discard changes?');
+});

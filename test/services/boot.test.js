@@ -117,6 +117,7 @@ it('passes a backup to the native share sheet', async () => {
 
 it('makes no network request on any screen but the website fetch', async () => {
   nativeContacts.contacts = [DAVE_CONTACT];
+  nativeNetwork.isConnected = false;
   await saveTradie();
   await saveReminder();
   await pressControl('Add job', 'Cancel', 'Back');

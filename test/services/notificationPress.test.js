@@ -5,6 +5,7 @@ import {
   resetNativeFakes,
 } from '../support/native';
 import {setImmediate as flushPromises} from 'node:timers/promises';
+import {toLocalDateTime} from '~domain/dates';
 import {createNotificationService} from '~services/notificationService';
 
 const DAY_MS = 86_400_000;
@@ -13,7 +14,12 @@ let notifications;
 let listener;
 
 const displayNotification = async (id, timestamp = Date.now() + DAY_MS) => {
-  await notifications.scheduleNotification({id, title: 'Rebook', timestamp});
+  await notifications.scheduleNotification({
+    id,
+    title: 'Rebook',
+    dueAt: toLocalDateTime(new Date(timestamp)),
+    timestamp,
+  });
   return deliverNotification(id);
 };
 

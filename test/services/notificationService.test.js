@@ -10,6 +10,7 @@ const NOTIFICATION = {
   id: 'termites',
   title: 'Termite inspection',
   body: 'Sam Reed',
+  dueAt: '2027-03-10T09:00:00',
   timestamp: Date.now() + 86_400_000,
 };
 
@@ -119,7 +120,9 @@ describe('scheduleNotification', () => {
 
     await scheduleNotification({timestamp: NOTIFICATION.timestamp + 1000});
 
-    expect(await notifications.getScheduledIds()).toEqual(['termites']);
+    expect(await notifications.getTriggers()).toEqual([
+      {id: 'termites', dueAt: NOTIFICATION.dueAt},
+    ]);
   });
 
   it('rejects when timestamp is in the past', async () => {
@@ -139,14 +142,16 @@ describe('an id that is both displayed and scheduled', () => {
   it('loses only its trigger in cancelNotification', async () => {
     await notifications.cancelNotification('termites');
 
-    expect(await notifications.getScheduledIds()).toEqual([]);
+    expect(await notifications.getTriggers()).toEqual([]);
     expect(await notifications.getDisplayedIds()).toEqual(['termites']);
   });
 
   it('keeps its trigger in dismissNotification', async () => {
     await notifications.dismissNotification('termites');
 
-    expect(await notifications.getScheduledIds()).toEqual(['termites']);
+    expect(await notifications.getTriggers()).toEqual([
+      {id: 'termites', dueAt: NOTIFICATION.dueAt},
+    ]);
     expect(await notifications.getDisplayedIds()).toEqual([]);
   });
 });

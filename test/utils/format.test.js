@@ -32,7 +32,7 @@ describe('formatHour', () => {
 });
 
 describe('formatRecordCounts', () => {
-  it('groups digits and pluralizes each count', () => {
+  it('lists the count of each collection', () => {
     const collections = {tradies: Array(1), jobs: Array(5000), reminders: []};
 
     expect(format.formatRecordCounts(collections)).toBe(

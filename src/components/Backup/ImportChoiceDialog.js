@@ -3,6 +3,31 @@ import ChoiceDialog, {CANCEL_CHOICE} from '~components/Overlay/ChoiceDialog';
 import {hasUserRecords} from '~domain/collections';
 import {formatRecordCounts} from '~utils/format';
 
+const MERGE_OPTION = {
+  mode: 'merge',
+  icon: 'call-merge',
+  title: 'Merge',
+  subtitle:
+    "Adds what is new and keeps the latest version of the rest, and this phone's settings. Nothing is removed.",
+};
+
+const REPLACE_OPTION = {
+  mode: 'replace',
+  icon: 'restore',
+  title: 'Replace',
+  subtitle: 'Restores everything in the backup, including its settings.',
+};
+
+/** The safer choice is first: Merge, unless there is nothing to lose. */
+const listOptions = local => {
+  if (!hasUserRecords(local)) {
+    return [REPLACE_OPTION, MERGE_OPTION];
+  }
+  const recordCounts = formatRecordCounts(local);
+  const subtitle = `Removes the ${recordCounts} on this phone, with its trades and settings.`;
+  return [MERGE_OPTION, {...REPLACE_OPTION, subtitle}];
+};
+
 /** Closes with 'merge' or 'replace'. */
 const ImportChoiceDialog = ({backup, local, onClose}) => (
   <ChoiceDialog
@@ -12,28 +37,17 @@ const ImportChoiceDialog = ({backup, local, onClose}) => (
     message={`It holds ${formatRecordCounts(backup)}.`}
     content={
       <DividedCard>
-        <ListRow
-          leading={<Icon name="call-merge" size={22} />}
-          title="Merge"
-          titleVariant="rowTitle"
-          subtitle="Adds what is new and keeps the latest version of the rest. Nothing is removed."
-          hasChevron
-          onPress={() => onClose('merge')}
-        />
-        <ListRow
-          leading={<Icon name="restore" size={22} />}
-          title="Replace"
-          titleVariant="rowTitle"
-          subtitle={
-            hasUserRecords(local)
-              ? `Removes the ${formatRecordCounts(
-                  local,
-                )} on this phone, with its trades and settings.`
-              : 'Restores everything in the backup, including its settings.'
-          }
-          hasChevron
-          onPress={() => onClose('replace')}
-        />
+        {listOptions(local).map(({mode, icon, title, subtitle}) => (
+          <ListRow
+            key={mode}
+            leading={<Icon name={icon} size={22} />}
+            title={title}
+            titleVariant="rowTitle"
+            subtitle={subtitle}
+            hasChevron
+            onPress={() => onClose(mode)}
+          />
+        ))}
       </DividedCard>
     }
     choices={[CANCEL_CHOICE]}

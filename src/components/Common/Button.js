@@ -5,7 +5,7 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** `variant` is 'primary', 'secondary' or 'danger'. A busy button ignores presses. */
+/** `variant` is 'secondary' or the name of a theme tone. A busy button ignores presses. */
 const Button = ({
   label,
   icon,

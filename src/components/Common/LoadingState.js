@@ -3,7 +3,7 @@ import {useTheme} from '~context/ThemeContext';
 import {SPACING} from '~theme/metrics';
 import Text from './Text';
 
-const LoadingState = ({label}) => {
+const LoadingState = ({label, style}) => {
   const {colors} = useTheme();
   return (
     <View
@@ -11,7 +11,7 @@ const LoadingState = ({label}) => {
       role="progressbar"
       aria-label={label}
       aria-busy
-      style={styles.state}>
+      style={[styles.state, style]}>
       <ActivityIndicator size="large" color={colors.primary} aria-hidden />
       <Text color="textSecondary">{label}</Text>
     </View>

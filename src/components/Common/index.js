@@ -8,7 +8,6 @@ export {default as Chip} from './Chip';
 export {default as ChipGroup} from './ChipGroup';
 export {default as DividedCard} from './DividedCard';
 export {default as Field} from './Field';
-export {default as FieldError} from './FieldError';
 export {default as FieldRow} from './FieldRow';
 export {default as Footnote} from './Footnote';
 export {default as GroupHeading} from './GroupHeading';

@@ -58,7 +58,8 @@ const JobRow = ({job, caption, notes = [], onPress}) => {
 const styles = StyleSheet.create({
   row: {gap: 3, paddingVertical: SPACING.md},
   line: {columnGap: SPACING.md, flexDirection: 'row', flexWrap: 'wrap'},
-  fill: {flexBasis: '45%', flexGrow: 1, flexShrink: 1},
+  // With flexShrink as well, Yoga would ignore flexBasis and never wrap.
+  fill: {flexBasis: '45%', flexGrow: 1},
 });
 
 export default JobRow;

@@ -9,14 +9,14 @@ const BusyOverlay = ({label}) => {
   useAnnouncement(label);
   return (
     <View
-      aria-modal
+      accessibilityViewIsModal
       style={[
         StyleSheet.absoluteFill,
         styles.overlay,
         {backgroundColor: colors.scrim},
       ]}>
       <Card>
-        <LoadingState label={label} />
+        <LoadingState label={label} style={styles.progress} />
       </Card>
     </View>
   );
@@ -24,6 +24,8 @@ const BusyOverlay = ({label}) => {
 
 const styles = StyleSheet.create({
   overlay: {alignItems: 'center', justifyContent: 'center'},
+  // In Yoga, a growing child would stretch the card to the full height.
+  progress: {flexGrow: 0},
 });
 
 export default BusyOverlay;

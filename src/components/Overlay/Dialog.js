@@ -30,7 +30,7 @@ const Dialog = ({icon, tone, title, message, onCancel, children}) => {
             {paddingBottom: insets.bottom, paddingTop: insets.top},
           ]}>
           <View
-            aria-modal
+            accessibilityViewIsModal
             onAccessibilityEscape={onCancel}
             style={[styles.card, {backgroundColor: colors.surface}]}>
             <View style={styles.summary}>

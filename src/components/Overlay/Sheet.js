@@ -32,7 +32,10 @@ const Sheet = ({title, action, isDraggable = true, onClose, children}) => {
       disableElevation
       indicatorStyle={[styles.indicator, {backgroundColor: colors.inputBorder}]}
       containerStyle={[styles.sheet, {backgroundColor: colors.surface}]}>
-      <View style={styles.content} onAccessibilityEscape={() => close()}>
+      <View
+        collapsable={false}
+        style={styles.content}
+        onAccessibilityEscape={() => close()}>
         <View style={styles.header}>
           <Text
             role="heading"

@@ -1,4 +1,4 @@
-import {indexById} from '../collections';
+import {indexById} from '../grouping';
 import {createTradeLookup, remapTradeIds} from './tradeReferences';
 
 const mergeRecords = (localRecords, importedRecords) => {

@@ -1,4 +1,4 @@
-import {indexById} from '../collections';
+import {indexById} from '../grouping';
 import {BUILT_IN_TRADES} from '../trades';
 import {createTradeLookup, remapTradeIds} from './tradeReferences';
 

@@ -7,7 +7,7 @@ import {parseRecords} from './parseRecords';
 
 const NOT_A_BACKUP_MESSAGE = "This file isn't a Pegboard backup";
 
-const isObject = value =>
+const isPlainObject = value =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
 const describeInvalidJson = json => {
@@ -33,7 +33,7 @@ const parseJson = text => {
 };
 
 const assertBackupShape = backup => {
-  if (!isObject(backup) || !('tradies' in backup || 'trades' in backup)) {
+  if (!isPlainObject(backup) || !('tradies' in backup || 'trades' in backup)) {
     throw new BackupError('JSON root has neither tradies nor trades', {
       userMessage: NOT_A_BACKUP_MESSAGE,
     });
@@ -60,7 +60,7 @@ const assertSupportedVersion = backup => {
 };
 
 const parseSettings = settings => {
-  if (!isObject(settings)) {
+  if (!isPlainObject(settings)) {
     throw new BackupError('settings is not an object', {
       userMessage: 'This backup is missing its settings',
     });

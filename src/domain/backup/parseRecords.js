@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {indexById} from '../collections';
+import {indexById} from '../grouping';
 import {jobSchema} from '../schemas/job';
 import {reminderSchema} from '../schemas/reminder';
 import {tradeSchema} from '../schemas/trade';

@@ -14,7 +14,7 @@ export const serializeBackup = (collections, now) => {
     reminders,
     settings,
   };
-  const text = JSON.stringify(backup, null, 2);
+  const text = JSON.stringify(backup);
   assertExportSize(text);
   return {fileName: `pegboard-backup-${toLocalDate(now)}.json`, text};
 };

@@ -1,4 +1,4 @@
-import {groupBy} from '../collections';
+import {groupBy} from '../grouping';
 import {sortByName} from '../directory';
 import {findDuplicateTradie} from '../duplicates';
 import {isSamePhoneNumber} from '../phone';

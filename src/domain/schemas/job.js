@@ -11,7 +11,7 @@ import {
 
 /** The fields that the user edits. */
 export const jobFieldsSchema = z.object({
-  tradieId: z.string('Choose who did the job').min(1),
+  tradieId: idSchema,
   date: localDateSchema,
   title: createRequiredText(MAX_LENGTH.title, 'Title is required'),
   description: createOptionalText(MAX_LENGTH.notes),

@@ -1,10 +1,7 @@
 import {z} from 'zod';
 import {MAX_LENGTH} from '../limits';
-import {
-  EPOCH_TIMESTAMP,
-  isReservedTradeName,
-  UNASSIGNED_TRADE,
-} from '../trades';
+import {isReservedTradeName, UNASSIGNED_TRADE} from '../trades';
+import {EPOCH_TIMESTAMP} from '../dates';
 import {
   createDefaulted,
   createRequiredText,

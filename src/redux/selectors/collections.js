@@ -1,4 +1,4 @@
-import {indexById} from '~domain/collections';
+import {indexById} from '~domain/grouping';
 import {groupJobsByTradieId, summarizeJobs} from '~domain/jobs';
 import {
   countTradiesByTrade,

@@ -2,7 +2,6 @@ import {BackupError} from '~domain/backup/BackupError';
 import {IMPORT_TOO_LARGE_MESSAGE} from '~domain/backup/backupSize';
 import {parseBackup} from '~domain/backup/parseBackup';
 import {serializeBackup} from '~domain/backup/serializeBackup';
-import {createInitialCollections} from '~domain/collections';
 import {toLocalDate} from '~domain/dates';
 import {MAX_BACKUP_BYTES} from '~domain/limits';
 import {replaceCollections} from '../actions';
@@ -81,15 +80,3 @@ export const removeCachedBackups =
   () =>
   (dispatch, getState, {services}) =>
     services.backupFiles.removeCachedFiles().catch(services.logError);
-
-export const deleteAllData =
-  () =>
-  async (dispatch, getState, {services, writeQueue}) => {
-    await dispatch(
-      commitChange(replaceCollections(createInitialCollections())),
-    );
-    await writeQueue
-      .enqueue(services.storage.removeUnusedChunks)
-      .catch(services.logError);
-    await dispatch(removeCachedBackups());
-  };

@@ -54,6 +54,6 @@ export const commitChange =
       dispatch(setStorageStatus('ready'));
       // A notification's body includes the name of its tradie.
       if (names.includes('reminders') || names.includes('tradies')) {
-        dispatch(syncNotifications(state.collections.reminders));
+        dispatch(syncNotifications());
       }
     });

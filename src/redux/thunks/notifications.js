@@ -4,15 +4,15 @@ import {selectIsLoaded} from '../reducers/storageSlice';
 import {selectReminders, selectTradiesById} from '../selectors/collections';
 
 const applyPlan = async (plan, {notifications, logError}) => {
-  const listIds = async readIds => (await readIds().catch(logError)) ?? [];
+  const readList = async read => (await read().catch(logError)) ?? [];
 
-  for (const id of await listIds(notifications.getScheduledIds)) {
-    if (!plan.triggerIds.has(id)) {
-      await notifications.cancelNotification(id).catch(logError);
+  for (const trigger of await readList(notifications.getTriggers)) {
+    if (!plan.shouldKeepTrigger(trigger)) {
+      await notifications.cancelNotification(trigger.id).catch(logError);
     }
   }
-  for (const id of await listIds(notifications.getDisplayedIds)) {
-    if (!plan.displayedIds.has(id)) {
+  for (const id of await readList(notifications.getDisplayedIds)) {
+    if (!plan.shouldKeepDisplayed(id)) {
       await notifications.dismissNotification(id).catch(logError);
     }
   }
@@ -24,11 +24,11 @@ const applyPlan = async (plan, {notifications, logError}) => {
 };
 
 /**
- * Makes the scheduled notifications match the reminders. After a change, pass
- * the reminders from before it. Does nothing until data has loaded, and never rejects.
+ * Makes the scheduled notifications match the reminders. Does nothing until data
+ * has loaded, and never rejects.
  */
 export const syncNotifications =
-  previousReminders =>
+  () =>
   (dispatch, getState, {services, notificationQueue}) =>
     notificationQueue.enqueue(async () => {
       const state = getState();
@@ -38,7 +38,6 @@ export const syncNotifications =
       const reminders = selectReminders(state);
       const plan = planNotifications({
         reminders,
-        previousReminders: previousReminders ?? reminders,
         tradiesById: selectTradiesById(state),
         now: services.clock.getNow(),
       });

@@ -10,7 +10,7 @@ import {toggleItem} from '~utils/toggleItem';
 import ContactList from './components/ContactList';
 import NoContacts from './components/NoContacts';
 
-const ContactPickerScreen = ({navigation}) => {
+const ContactPickerScreen = ({navigation, route}) => {
   const {status, candidates, retryLoad} = useContactCandidates();
   const [query, setQuery] = useState('');
   const [selectedKeys, setSelectedKeys] = useState([]);
@@ -21,6 +21,17 @@ const ContactPickerScreen = ({navigation}) => {
     ({key}) => setSelectedKeys(keys => toggleItem(keys, key)),
     [],
   );
+
+  const getDraft = ({fields}) =>
+    route.params?.editedDrafts.find(
+      draft => draft.sourceContactId === fields.sourceContactId,
+    ) ?? fields;
+
+  const handleNextPress = () =>
+    navigation.navigate(ROUTES.contactTrades, {
+      drafts: selected.map(getDraft),
+      pickerKey: route.key,
+    });
 
   const header = (
     <ScreenHeader
@@ -56,11 +67,7 @@ const ContactPickerScreen = ({navigation}) => {
       <Button
         label="Next"
         disabled={selected.length === 0}
-        onPress={() =>
-          navigation.navigate(ROUTES.contactTrades, {
-            drafts: selected.map(({fields}) => fields),
-          })
-        }
+        onPress={handleNextPress}
         style={styles.next}
       />
     </ScreenFooter>

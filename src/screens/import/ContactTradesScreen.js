@@ -1,3 +1,4 @@
+import {CommonActions} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {
@@ -40,12 +41,21 @@ const ContactTradesScreen = ({navigation, route}) => {
     }
   });
 
+  // The picker keeps the choices, so going back for another contact loses none.
+  const updateDrafts = newDrafts => {
+    setDrafts(newDrafts);
+    navigation.dispatch({
+      ...CommonActions.setParams({editedDrafts: newDrafts}),
+      source: route.params.pickerKey,
+    });
+  };
+
   const handleSetAllPress = () =>
     showSheet(TradePickerSheet, {
       title: 'Trade for everyone',
       isSingleChoice: true,
       onChange: tradeIds =>
-        setDrafts(drafts.map(draft => ({...draft, tradeIds}))),
+        updateDrafts(drafts.map(draft => ({...draft, tradeIds}))),
     });
 
   const renderDraft = ({item, index}) => (
@@ -53,7 +63,7 @@ const ContactTradesScreen = ({navigation, route}) => {
       <ContactTradeRow
         draft={item}
         onChange={tradeIds =>
-          setDrafts(
+          updateDrafts(
             drafts.map(draft =>
               draft === item ? {...draft, tradeIds} : draft,
             ),

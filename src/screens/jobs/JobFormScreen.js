@@ -15,7 +15,7 @@ import RatingField from './components/RatingField';
 
 /** Edits the job `jobId`, or adds one starting from `draft`, which has a `tradieId`. */
 const JobFormScreen = ({route}) => {
-  const {jobId, draft = {}} = route.params;
+  const {jobId, draft = {}, isRebooked} = route.params;
   const job = useJob(jobId) ?? draft;
   const tradie = useTradie(job.tradieId);
   const {currencySymbol} = useSettings().settings;
@@ -26,7 +26,9 @@ const JobFormScreen = ({route}) => {
     schema: createJobFormSchema(currencySymbol),
     defaultValues: getJobFormValues(job, useNow()),
     onSubmit: async fields => {
-      if (await (jobId ? saveJob(jobId, fields) : createJob(fields))) {
+      if (
+        await (jobId ? saveJob(jobId, fields) : createJob(fields, {isRebooked}))
+      ) {
         editor.close();
       }
     },

@@ -6,6 +6,7 @@ import FormLayout from '~containers/FormLayout';
 import {useNow} from '~context/NowContext';
 import {useToast} from '~context/ToastContext';
 import {getDefaultDueAt, getDefaultReminderTitle} from '~domain/rebooking';
+import useHandOff from '~hooks/useHandOff';
 import useNotificationPermission from '~hooks/useNotificationPermission';
 import useRecordForm from '~hooks/useRecordForm';
 import useReminder from '~hooks/useReminder';
@@ -24,7 +25,8 @@ const ReminderFormScreen = ({route}) => {
   const {settings} = useSettings();
   const {showToast} = useToast();
   const {createReminder, saveReminder} = useReminderActions();
-  const {requestPermission} = useNotificationPermission();
+  const {isDenied, requestPermission} = useNotificationPermission();
+  const {openSettings} = useHandOff();
   const getTrades = useTradesLookup();
   const savedReminder = useReminder(reminderId);
   const initial = savedReminder ?? draft;
@@ -32,6 +34,16 @@ const ReminderFormScreen = ({route}) => {
 
   const getDefaultTitle = tradie =>
     tradie ? getDefaultReminderTitle(tradie, getTrades(tradie)[0]) : '';
+
+  // The form has closed by the time of a first denial, so its banner cannot show it.
+  const enableNotifications = async () => {
+    if (!(await requestPermission()) && !isDenied) {
+      showToast({
+        message: "Saved, but Pegboard can't notify you",
+        actions: [{label: 'Open Settings', onPress: openSettings}],
+      });
+    }
+  };
 
   const editor = useRecordForm({
     schema: createReminderFormSchema({savedDueAt: savedReminder?.dueAt, now}),
@@ -56,7 +68,7 @@ const ReminderFormScreen = ({route}) => {
             ? 'Reminder saved'
             : `Reminder set for ${formatDate(fields.dueAt)}`,
         });
-        await requestPermission();
+        await enableNotifications();
       }
     },
   });

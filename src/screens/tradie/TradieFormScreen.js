@@ -55,6 +55,7 @@ const TradieFormScreen = ({navigation, route}) => {
   const editor = useRecordForm({
     schema: tradieFormSchema,
     defaultValues: getTradieFormValues(tradie ?? draft),
+    hasUnsavedDefaults: isPrefilled,
     onSubmit: handleSubmit,
   });
 

@@ -3,7 +3,7 @@ import {BackupError} from '~domain/backup/BackupError';
 import {mergeCollections} from '~domain/backup/mergeCollections';
 import {parseBackup} from '~domain/backup/parseBackup';
 import {serializeBackup} from '~domain/backup/serializeBackup';
-import {indexById} from '~domain/collections';
+import {indexById} from '~domain/grouping';
 import {assertProperty, collectionsArbitrary} from '../../support/arbitraries';
 
 const NOW = new Date('2027-01-09T00:00:00Z');

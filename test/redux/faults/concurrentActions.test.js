@@ -1,4 +1,4 @@
-import {indexById} from '~domain/collections';
+import {indexById} from '~domain/grouping';
 import {toLocalDateTime} from '~domain/dates';
 import collectionsReducer from '~redux/reducers/collectionsReducer';
 import {exportBackup, pickBackup} from '~redux/thunks/backup';
@@ -80,13 +80,9 @@ describe('under concurrent actions, write failures, crashes and restarts', () =>
       );
     }));
 
-  // A launch cannot read the time of a trigger. After a crash between a write
-  // and its sync, an overdue reminder can keep the trigger of its former dueAt.
-  it('every notification is at its due time, unless the process has crashed', () =>
-    assertAfterEveryStep(({app, hasCrashed}) => {
-      const notifications = hasCrashed
-        ? []
-        : [...app.notifications.scheduled.values()];
+  it('every notification is at its due time', () =>
+    assertAfterEveryStep(({app}) => {
+      const notifications = [...app.notifications.scheduled.values()];
       const remindersById = indexById(listActiveReminders(app));
 
       expect(notifications.map(({timestamp}) => new Date(timestamp))).toEqual(

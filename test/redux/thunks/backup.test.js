@@ -4,12 +4,12 @@ import {IMPORT_TOO_LARGE_MESSAGE} from '~domain/backup/backupSize';
 import {serializeBackup} from '~domain/backup/serializeBackup';
 import {createInitialCollections} from '~domain/collections';
 import {
-  deleteAllData,
   exportBackup,
   exportRawDocuments,
   pickBackup,
   restoreBackup,
 } from '~redux/thunks/backup';
+import {deleteAllData} from '~redux/thunks/deleteAllData';
 import {LINKED_COLLECTIONS} from '../../support/store/records';
 import {
   createDevice,

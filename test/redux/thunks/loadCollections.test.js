@@ -37,11 +37,19 @@ describe('loadCollections', () => {
     expect(app.asyncStorage.writeCount).toBe(0);
   });
 
-  it('resolves to false and logs the cause when a read fails', async () => {
+  it('resolves to false when a read fails', async () => {
     const app = createApp(await createDevice(LINKED_COLLECTIONS));
     app.asyncStorage.shouldFailReads = true;
 
     expect(await app.dispatch(loadCollections())).toBe(false);
+  });
+
+  it('logs the cause when a read fails', async () => {
+    const app = createApp(await createDevice(LINKED_COLLECTIONS));
+    app.asyncStorage.shouldFailReads = true;
+
+    await app.dispatch(loadCollections());
+
     expect(app.logError).toHaveBeenCalledTimes(1);
   });
 

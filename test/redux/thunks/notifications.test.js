@@ -166,7 +166,7 @@ describe('syncNotifications', () => {
   it('schedules when the existing triggers cannot be listed', async () => {
     const app = await launchWithData();
     jest
-      .spyOn(app.notifications, 'getScheduledIds')
+      .spyOn(app.notifications, 'getTriggers')
       .mockRejectedValue(new Error('List failed'));
 
     await commitAndSync(app, actions.mergeBackup(LINKED_COLLECTIONS));

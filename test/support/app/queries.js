@@ -10,7 +10,7 @@ export const findTopmostElement = predicate =>
 /** Returns queries for the topmost dialog or sheet, or else for the screen. */
 export const getActiveLayer = () => {
   const overlay = findTopmostElement(
-    ({type, props}) => type === 'Modal' || props['aria-modal'],
+    ({type, props}) => type === 'Modal' || props.accessibilityViewIsModal,
   );
   return overlay ? within(overlay) : screen;
 };

@@ -103,7 +103,7 @@ NativeModules.NotifeeApiModule = {
   createTriggerNotification: async (notification, trigger) => {
     nativeNotifee.triggers.set(notification.id, {notification, trigger});
   },
-  getTriggerNotificationIds: async () => [...nativeNotifee.triggers.keys()],
+  getTriggerNotifications: async () => [...nativeNotifee.triggers.values()],
   getDisplayedNotifications: async () =>
     [...nativeNotifee.displayed].map(([id, notification]) => ({
       id,

@@ -65,7 +65,6 @@ const runSteps = async (steps, backup, assertStep) => {
   const device = await createDevice(LINKED_COLLECTIONS);
   device.storage = createFaultyStorage(device.asyncStorage, faults);
   let app = await launchApp(device);
-  let hasCrashed = false;
 
   for (const [stepIndex, step] of steps.entries()) {
     // The app returns to the foreground.
@@ -87,11 +86,9 @@ const runSteps = async (steps, backup, assertStep) => {
     if (step.shouldRestart || outcome.interruptedChange) {
       app = await launchApp(device);
     }
-    hasCrashed ||= outcome.interruptedChange !== undefined;
     await assertStep({
       app,
       previousCollections: collections,
-      hasCrashed,
       ...outcome,
     });
   }
@@ -100,7 +97,7 @@ const runSteps = async (steps, backup, assertStep) => {
 /**
  * Runs random sequences of concurrent actions, write failures, crashes and
  * restarts. After each step, calls `assertStep({app, previousCollections,
- * confirmedChanges, interruptedChange, hasCrashed})`.
+ * confirmedChanges, interruptedChange})`.
  */
 export const assertAfterEveryStep = assertStep =>
   assertAsyncProperty(

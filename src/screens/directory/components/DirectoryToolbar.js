@@ -7,7 +7,7 @@ import useTradeFilter from '~hooks/useTradeFilter';
 import {SPACING} from '~theme/metrics';
 import {formatCount} from '~utils/format';
 
-const SORT_OPTIONS = [
+const SORT_ORDER_OPTIONS = [
   {
     value: 'name',
     icon: 'sort-alphabetical-ascending',
@@ -38,14 +38,14 @@ const SORT_OPTIONS = [
 const DirectoryToolbar = ({directory, selection}) => {
   const {showSheet} = useOverlay();
   const {selectedTrades, toggleTrade} = useTradeFilter();
-  const sortTitle = SORT_OPTIONS.find(
+  const sortTitle = SORT_ORDER_OPTIONS.find(
     ({value}) => value === directory.sortOrder,
   ).title;
 
   const handleSortPress = async () => {
     const sortOrder = await showSheet(MenuSheet, {
       title: 'Sort by',
-      options: SORT_OPTIONS,
+      options: SORT_ORDER_OPTIONS,
       selectedValue: directory.sortOrder,
     });
     if (sortOrder) {

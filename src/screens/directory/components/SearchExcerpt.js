@@ -5,6 +5,7 @@ import {useTheme} from '~context/ThemeContext';
 import {RADIUS, SPACING} from '~theme/metrics';
 
 const FIELD_ICONS = {
+  trade: 'tag-outline',
   job: 'clipboard-text-outline',
   notes: 'note-text-outline',
   address: 'map-marker-outline',

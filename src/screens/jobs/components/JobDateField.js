@@ -1,5 +1,6 @@
 import {useController} from 'react-hook-form';
 import {PickerField} from '~components/Common';
+import {moveWarrantyEndDate} from '~config/jobForm';
 import {useNow} from '~context/NowContext';
 import {toLocalDate} from '~domain/dates';
 import useDatePicker from '~hooks/useDatePicker';
@@ -13,7 +14,12 @@ const JobDateField = ({form, style}) => {
   const handlePress = async () => {
     const date = await pickDate({title: 'Job date', value: field.value});
     if (date) {
-      field.onChange(toLocalDate(date));
+      const newDate = toLocalDate(date);
+      form.setValue(
+        'warrantyEndDate',
+        moveWarrantyEndDate(form.getValues(), newDate),
+      );
+      field.onChange(newDate);
     }
   };
 

@@ -1,11 +1,9 @@
-import {addDays} from 'date-fns/addDays';
 import {Pill} from '~components/Common';
 import {useNow} from '~context/NowContext';
 import {useTheme} from '~context/ThemeContext';
 import {hasPassed} from '~domain/recurrence';
+import {isDueSoon} from '~domain/reminders';
 import {formatReminderStatus} from '~utils/format';
-
-const DUE_SOON_DAYS = 30;
 
 const getToneName = ({status, dueAt}, now) => {
   if (status === 'done') {
@@ -14,7 +12,7 @@ const getToneName = ({status, dueAt}, now) => {
   if (hasPassed(dueAt, now)) {
     return 'error';
   }
-  return hasPassed(dueAt, addDays(now, DUE_SOON_DAYS)) ? 'warning' : 'neutral';
+  return isDueSoon({dueAt}, now) ? 'warning' : 'neutral';
 };
 
 const DuePill = ({reminder}) => {

@@ -48,8 +48,9 @@ const ReminderRow = ({reminder}) => {
     },
   ];
 
+  // FlashList reuses this component for other reminders; the key resets the swipe.
   return (
-    <SwipeableRow rowId={reminder.id} actions={actions}>
+    <SwipeableRow key={reminder.id} actions={actions}>
       {isSwiped => (
         <ReminderCard
           reminder={reminder}

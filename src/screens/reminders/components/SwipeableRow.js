@@ -1,4 +1,4 @@
-import {useLayoutEffect, useRef, useState} from 'react';
+import {useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
@@ -16,17 +16,11 @@ const ActionTray = ({progress, ...props}) => {
 };
 
 /** Reveals `actions` on a left swipe. `children` is a function of `isSwiped`. */
-const SwipeableRow = ({rowId, actions, children}) => {
+const SwipeableRow = ({actions, children}) => {
   const {tones} = useTheme();
   const triggerImpact = useHaptics();
   const swipeableRef = useRef(null);
   const [isSwiped, setIsSwiped] = useState(false);
-
-  // FlashList reuses this component for other rows, which must start closed.
-  useLayoutEffect(() => {
-    swipeableRef.current.reset();
-    setIsSwiped(false);
-  }, [rowId]);
 
   const renderAction = ({title, icon, toneName, onPress}) => {
     const handlePress = () => {

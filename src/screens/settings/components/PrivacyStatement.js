@@ -16,7 +16,8 @@ const PrivacyStatement = () => {
           from them.
         </Text>
         <Text variant="secondary" color="textSecondary">
-          If you lose this phone, count only on a backup you have exported.
+          If you lose this phone, only an exported backup can bring your data
+          back.
         </Text>
       </View>
     </Card>

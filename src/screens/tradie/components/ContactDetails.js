@@ -9,7 +9,7 @@ const COLLAPSED_NOTES_LENGTH = 240;
 const COPY_ACTIONS = [{name: 'copy', label: 'Copy'}];
 
 /** A long press copies `text`, and so does a tap if the row has no other action. */
-const DetailRow = ({icon, text, onPress, ...props}) => {
+const CopyableRow = ({icon, text, onPress, ...props}) => {
   const {copyText} = useHandOff();
   const handleCopy = () => copyText(text);
   return (
@@ -37,7 +37,7 @@ const NotesRow = ({notes}) => {
     onPress: () => setIsExpanded(!isExpanded),
   };
   return (
-    <DetailRow icon="note-text-outline" text={notes} {...collapsibleProps} />
+    <CopyableRow icon="note-text-outline" text={notes} {...collapsibleProps} />
   );
 };
 
@@ -46,7 +46,7 @@ const ContactDetails = ({tradie: {phones, email, website, address, notes}}) => {
   return (
     <DividedCard>
       {phones.map(({label, number}, index) => (
-        <DetailRow
+        <CopyableRow
           key={index}
           icon="phone-outline"
           text={number}
@@ -55,21 +55,21 @@ const ContactDetails = ({tradie: {phones, email, website, address, notes}}) => {
         />
       ))}
       {email && (
-        <DetailRow
+        <CopyableRow
           icon="email-outline"
           text={email}
           onPress={() => sendEmail(email)}
         />
       )}
       {website && (
-        <DetailRow
+        <CopyableRow
           icon="web"
           text={website}
           title={formatWebsite(website)}
           onPress={() => openWebsite(website)}
         />
       )}
-      {address && <DetailRow icon="map-marker-outline" text={address} />}
+      {address && <CopyableRow icon="map-marker-outline" text={address} />}
       {notes !== '' && <NotesRow notes={notes} />}
     </DividedCard>
   );

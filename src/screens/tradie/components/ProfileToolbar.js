@@ -2,27 +2,20 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import {IconButton, Text} from '~components/Common';
 import HeaderPanel from '~components/HeaderPanel';
-import DestructiveDialog from '~components/Overlay/DestructiveDialog';
-import {useOverlay} from '~context/OverlayContext';
 import {useToast} from '~context/ToastContext';
 import useActionMenu from '~hooks/useActionMenu';
-import useJobSummary from '~hooks/useJobSummary';
-import useReminderGroups from '~hooks/useReminderGroups';
 import useTradieActions from '~hooks/useTradieActions';
+import useTradieDeletion from '~hooks/useTradieDeletion';
 import {ROUTES} from '~routes/routeNames';
 import {SPACING} from '~theme/metrics';
-import {formatCount} from '~utils/format';
 
 /** The fixed top of the Detail screen. */
 const ProfileToolbar = ({tradie, hasTitle}) => {
   const navigation = useNavigation();
   const showMenu = useActionMenu();
-  const {showDialog} = useOverlay();
   const {showToast} = useToast();
-  const {saveTradie, removeTradie} = useTradieActions();
-  const {jobCount} = useJobSummary(tradie);
-  const reminderCount = Object.values(useReminderGroups(tradie.id)).flat()
-    .length;
+  const {saveTradie} = useTradieActions();
+  const confirmDeleteTradie = useTradieDeletion(tradie);
   const {id: tradieId, name, isFavourite} = tradie;
 
   const toggleFavourite = async () => {
@@ -35,20 +28,8 @@ const ProfileToolbar = ({tradie, hasTitle}) => {
     }
   };
 
-  const confirmDelete = async () => {
-    const records = `${formatCount(jobCount, 'job')} and ${formatCount(
-      reminderCount,
-      'reminder',
-    )}`;
-    const isConfirmed = await showDialog(DestructiveDialog, {
-      title: `Delete ${name}?`,
-      message:
-        jobCount + reminderCount > 0
-          ? `This also deletes their ${records}. It can't be undone.`
-          : "This can't be undone.",
-      confirmLabel: 'Delete',
-    });
-    if (isConfirmed && (await removeTradie(tradieId))) {
+  const handleDeletePress = async () => {
+    if (await confirmDeleteTradie()) {
       navigation.goBack();
       showToast({message: `${name} deleted`});
     }
@@ -58,12 +39,12 @@ const ProfileToolbar = ({tradie, hasTitle}) => {
     showMenu(name, [
       {
         icon: 'clipboard-plus-outline',
-        title: 'Log a job',
+        title: 'Add a job',
         onPress: () => navigation.navigate(ROUTES.jobForm, {draft: {tradieId}}),
       },
       {
         icon: 'bell-plus-outline',
-        title: 'Set a reminder',
+        title: 'Add a reminder',
         onPress: () =>
           navigation.navigate(ROUTES.reminderForm, {draft: {tradieId}}),
       },
@@ -71,7 +52,7 @@ const ProfileToolbar = ({tradie, hasTitle}) => {
         icon: 'trash-can-outline',
         title: 'Delete tradie',
         isDestructive: true,
-        onPress: confirmDelete,
+        onPress: handleDeletePress,
       },
     ]);
 

@@ -9,7 +9,7 @@ import {selectReminder} from '~redux/selectors/collections';
  * `isEnabled` became true. `reminder` is undefined if it has been deleted. Open
  * sheets and dialogs are cancelled first.
  */
-const useNotificationPress = (isEnabled, onPress) => {
+const useReminderNotificationTap = (isEnabled, onPress) => {
   const store = useStore();
   const {notifications} = useServices();
   const {cancelOverlays} = useOverlay();
@@ -25,4 +25,4 @@ const useNotificationPress = (isEnabled, onPress) => {
   );
 };
 
-export default useNotificationPress;
+export default useReminderNotificationTap;
