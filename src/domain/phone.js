@@ -14,6 +14,7 @@ const LEADING_PLUS = /^[^\d]*[+＋]/;
 // The exit codes of Australia, North America and most other countries.
 const EXIT_CODE = /^(0011|011|00)/;
 const EXTENSION = /(?:ext\.?|extension|x|[#,;])\s*\d{1,6}#?$/i;
+const PLAIN_NUMBER = /^[\d +-]*$/;
 const BRACKETED_REMARK = /\([^()a-z]*[a-z][^()]*\)/gi;
 // What can follow the eighth digit without being part of the number.
 const REMARK_STARTS = [
@@ -55,6 +56,9 @@ const getKeypadDigit = letter =>
   KEYPAD_LETTERS.findIndex(letters => letters.includes(letter.toLowerCase()));
 
 const extractMainNumber = number => {
+  if (PLAIN_NUMBER.test(number)) {
+    return number;
+  }
   const text = number.replace(BRACKETED_REMARK, '').trim();
   if (PHONEWORD.test(text)) {
     return text.replace(/[a-z]/gi, getKeypadDigit);

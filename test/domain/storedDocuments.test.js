@@ -63,9 +63,12 @@ describe('parseStoredDocuments', () => {
     ['tradies', 'createdAt', undefined],
     ['jobs', 'tradieId', 'deleted'],
     ['jobs', 'costCents', '120'],
+    ['jobs', 'date', '2027-13-04'],
+    ['jobs', 'warrantyEndDate', '2027-02-30'],
     ['jobs', 'createdAt', undefined],
     ['reminders', 'tradieId', 'deleted'],
     ['reminders', 'dueAt', 0],
+    ['reminders', 'dueAt', '2027-03-10T25:00:00'],
     ['reminders', 'repeat', 'weekly'],
     ['reminders', 'status', 'snoozed'],
   ])('throws when %s.%s is %j', (name, field, value) => {

@@ -230,3 +230,11 @@ it('moves a warranty shortcut with the job date', async () => {
 
   expect((await saveJob(app)).warrantyEndDate).toBe('2026-03-01');
 });
+
+it('prefills a cost without a grouping separator', async () => {
+  await openJobMenu({costCents: 125000});
+
+  await pressControl('Edit job');
+
+  expect(getControl('Cost')).toHaveDisplayValue('1250.00');
+});
