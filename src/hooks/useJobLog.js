@@ -1,4 +1,4 @@
-import {useDeferredValue, useEffect, useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {selectJobs} from '~redux/selectors/collections';
 import {
@@ -9,13 +9,21 @@ import {
 } from '~redux/selectors/jobLog';
 import {forEachInBatches} from '~utils/scheduling';
 import {flattenSections} from '~utils/sections';
+import useDebouncedValue from './useDebouncedValue';
 
+const SEARCH_DELAY_MS = 100;
 const NO_FILTERS = {year: null, siteName: null, query: ''};
 
 const useJobLog = () => {
   const [filters, setFilters] = useState(NO_FILTERS);
-  // The input shows a keystroke before the totals are recomputed.
-  const appliedFilters = useDeferredValue(filters);
+  // Typing does not wait for the totals. useDeferredValue is unsafe here, because
+  // FlashList changes its layout during a render that may not be committed yet.
+  const query = useDebouncedValue(filters.query, SEARCH_DELAY_MS);
+  const {year, siteName} = filters;
+  const appliedFilters = useMemo(
+    () => ({year, siteName, query}),
+    [year, siteName, query],
+  );
   const log = useSelector(state => selectJobLog(state, appliedFilters));
   const jobs = useSelector(selectJobs);
   const getSearchText = useSelector(selectJobSearchLookup);

@@ -23,7 +23,7 @@ const StateMessage = ({icon, tone, illustration, title, message, children}) => (
 );
 
 const styles = StyleSheet.create({
-  state: {gap: SPACING.md, paddingTop: SPACING.gutter},
+  state: {gap: SPACING.md, paddingTop: SPACING.lg},
   summary: {
     alignItems: 'center',
     gap: SPACING.xs,
