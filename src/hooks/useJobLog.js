@@ -15,7 +15,12 @@ const SEARCH_DELAY_MS = 100;
 const NO_FILTERS = {year: null, siteName: null, query: ''};
 
 const useJobLog = () => {
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const years = useSelector(selectJobYears);
+  // With one year of jobs, the chart for All time would be a single bar.
+  const [filters, setFilters] = useState({
+    ...NO_FILTERS,
+    year: years.length === 1 ? years[0] : null,
+  });
   // Typing does not wait for the totals. useDeferredValue is unsafe here, because
   // FlashList changes its layout during a render that may not be committed yet.
   const query = useDebouncedValue(filters.query, SEARCH_DELAY_MS);
@@ -48,7 +53,7 @@ const useJobLog = () => {
     log,
     rows,
     hasJobs: jobs.length > 0,
-    years: useSelector(selectJobYears),
+    years,
     siteNames: useSelector(selectSiteNames),
     filters,
     appliedFilters,

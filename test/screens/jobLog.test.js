@@ -182,3 +182,9 @@ describe('a job row', () => {
     expect(listJobTitles()).toEqual(['Fix lights']);
   });
 });
+
+it('opens on the only year that has jobs', async () => {
+  await openJobLog({jobs: [JOBS[0]]});
+
+  expect(screen.getByRole('radio', {name: '2026'})).toBeChecked();
+});
