@@ -1,7 +1,10 @@
 import {Platform} from 'react-native';
+import {createFakeContacts} from '~dev/fakes';
 import {buildCollections} from '~dev/samples/builders';
 import {serializeBackup} from '~domain/backup/serializeBackup';
 import {fillFields, pressControl} from './interactions';
+import {AISHA_CONTACT, DAVE_CONTACT, SAM} from './records';
+import {renderApp} from './renderApp';
 
 /** Android asks for a destination; iOS opens the share sheet directly. */
 export const chooseShareSheet = async () => {
@@ -26,3 +29,14 @@ export const deleteAllData = async () => {
 /** `records` are the options of buildCollections. */
 export const buildBackupText = records =>
   serializeBackup(buildCollections(records), new Date()).text;
+
+/** Launches the app and opens the contact picker. */
+export const openContacts = async (contactOptions, tradies = [SAM]) => {
+  const contacts = createFakeContacts({
+    contacts: [AISHA_CONTACT, DAVE_CONTACT],
+    ...contactOptions,
+  });
+  const app = await renderApp({tradies, services: {contacts}});
+  await pressControl('Add tradie', 'From phone contacts');
+  return app;
+};
