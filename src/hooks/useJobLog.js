@@ -16,11 +16,10 @@ const NO_FILTERS = {year: null, siteName: null, query: ''};
 
 const useJobLog = () => {
   const years = useSelector(selectJobYears);
+  const [chosenFilters, setChosenFilters] = useState({});
   // With one year of jobs, the chart for All time would be a single bar.
-  const [filters, setFilters] = useState({
-    ...NO_FILTERS,
-    year: years.length === 1 ? years[0] : null,
-  });
+  const defaultYear = years.length === 1 ? years[0] : null;
+  const filters = {...NO_FILTERS, year: defaultYear, ...chosenFilters};
   // Typing does not wait for the totals. useDeferredValue is unsafe here, because
   // FlashList changes its layout during a render that may not be committed yet.
   const query = useDebouncedValue(filters.query, SEARCH_DELAY_MS);
@@ -57,8 +56,9 @@ const useJobLog = () => {
     siteNames: useSelector(selectSiteNames),
     filters,
     appliedFilters,
-    updateFilters: changes => setFilters(current => ({...current, ...changes})),
-    clearFilters: () => setFilters(NO_FILTERS),
+    updateFilters: changes =>
+      setChosenFilters(current => ({...current, ...changes})),
+    clearFilters: () => setChosenFilters(NO_FILTERS),
   };
 };
 

@@ -188,3 +188,13 @@ it('opens on the only year that has jobs', async () => {
 
   expect(screen.getByRole('radio', {name: '2026'})).toBeChecked();
 });
+
+it('lists a job added in a second year', async () => {
+  await openJobLog({jobs: [JOBS[0]]});
+  await pressControl('Add job', 'Sam Reed');
+  await fillFields({Title: 'Fix gutter'});
+
+  await pressControl('Save job');
+
+  expect(listJobTitles()).toEqual(['Fix gutter', 'Fix tap']);
+});
