@@ -4,6 +4,7 @@ import {
   parseDigits,
   parsePhoneNumberFromString,
 } from 'libphonenumber-js/min';
+import {MAX_PHONE_COUNT} from './limits';
 
 export const PHONE_LABELS = ['Mobile', 'Work', 'Home', 'After hours', 'Other'];
 
@@ -126,4 +127,20 @@ export const isSamePhoneNumber = (left, right) => {
     isInternationalFormOf(left, right) ||
     isInternationalFormOf(right, left)
   );
+};
+
+/** Groups `phones` by number, in order, for the first MAX_PHONE_COUNT distinct numbers. */
+export const groupDistinctPhones = phones => {
+  const groups = [];
+  phones.forEach(phone => {
+    const group = groups.find(([first]) =>
+      isSamePhoneNumber(first.number, phone.number),
+    );
+    if (group) {
+      group.push(phone);
+    } else if (groups.length < MAX_PHONE_COUNT) {
+      groups.push([phone]);
+    }
+  });
+  return groups;
 };

@@ -1,6 +1,6 @@
 import {isValidEmail} from '../email';
-import {MAX_LENGTH, MAX_PHONE_COUNT} from '../limits';
-import {getPhoneDigits, isSamePhoneNumber} from '../phone';
+import {MAX_LENGTH} from '../limits';
+import {getPhoneDigits, groupDistinctPhones} from '../phone';
 import {collapseWhitespace, truncateText} from '../text';
 import {normalizeWebsiteUrl} from '../website';
 
@@ -30,20 +30,15 @@ const formatPhoneLabel = text => {
 const isStorableNumber = number =>
   number.length <= MAX_LENGTH.phoneNumber && getPhoneDigits(number) !== '';
 
-const readPhones = contact =>
-  readList(contact.phoneNumbers)
+const readPhones = contact => {
+  const phones = readList(contact.phoneNumbers)
     .map(({label, number}) => ({
       label: formatPhoneLabel(readText(label)),
       number: readText(number),
     }))
-    .filter(({number}) => isStorableNumber(number))
-    .filter(
-      ({number}, index, phones) =>
-        !phones
-          .slice(0, index)
-          .some(earlier => isSamePhoneNumber(earlier.number, number)),
-    )
-    .slice(0, MAX_PHONE_COUNT);
+    .filter(({number}) => isStorableNumber(number));
+  return groupDistinctPhones(phones).map(([first]) => first);
+};
 
 const readEmail = contact =>
   readList(contact.emailAddresses)

@@ -1,5 +1,5 @@
-import {MAX_LENGTH, MAX_PHONE_COUNT} from '../../limits';
-import {getPhoneDigits, isSamePhoneNumber} from '../../phone';
+import {MAX_LENGTH} from '../../limits';
+import {getPhoneDigits, groupDistinctPhones} from '../../phone';
 import {getCaption} from '../caption';
 import {findMatches} from '../findMatches';
 
@@ -72,21 +72,7 @@ export const createPhone = ({number, caption = ''}) => {
 const hasSeparators = ({number}) => /[^\d+]/.test(number);
 
 /** Returns the first distinct `phones`, each in its first spelling with separators. */
-export const getDistinctPhones = phones => {
-  const distinctPhones = [];
-  let remainingPhones = phones;
-  while (
-    remainingPhones.length > 0 &&
-    distinctPhones.length < MAX_PHONE_COUNT
-  ) {
-    const [first] = remainingPhones;
-    const spellings = remainingPhones.filter(({number}) =>
-      isSamePhoneNumber(first.number, number),
-    );
-    distinctPhones.push(spellings.find(hasSeparators) ?? first);
-    remainingPhones = remainingPhones.filter(
-      phone => !spellings.includes(phone),
-    );
-  }
-  return distinctPhones;
-};
+export const getDistinctPhones = phones =>
+  groupDistinctPhones(phones).map(
+    spellings => spellings.find(hasSeparators) ?? spellings[0],
+  );
