@@ -1,13 +1,14 @@
 import {addDays} from 'date-fns/addDays';
 import {toLocalDateTime} from './dates';
 import {memoizeByObject} from './memoize';
-import {compareAscending} from './sorting';
+import {hasPassed} from './recurrence';
+import {compareAscending, compareDescending} from './sorting';
 
 const DUE_SOON_DAYS = 30;
 
 /** Also true for an overdue reminder. */
 export const isDueSoon = ({dueAt}, now) =>
-  dueAt <= toLocalDateTime(addDays(now, DUE_SOON_DAYS));
+  hasPassed(dueAt, addDays(now, DUE_SOON_DAYS));
 
 const sortByDueAt = memoizeByObject(reminders =>
   [...reminders].sort((left, right) =>
@@ -26,6 +27,8 @@ export const groupReminders = (reminders, now) => {
     upcoming: active.filter(({dueAt}) => dueAt > localNow),
     done: reminders
       .filter(({status}) => status === 'done')
-      .sort((left, right) => compareAscending(right.updatedAt, left.updatedAt)),
+      .sort((left, right) =>
+        compareDescending(left.updatedAt, right.updatedAt),
+      ),
   };
 };

@@ -11,7 +11,7 @@ import {selectTradies} from '~redux/selectors/collections';
 import {
   selectDirectoryRows,
   selectTradieSearchLookup,
-  selectVisibleTradies,
+  selectVisibleCount,
 } from '~redux/selectors/directory';
 import {forEachInBatches} from '~utils/scheduling';
 
@@ -29,7 +29,7 @@ const useDirectory = () => {
   return {
     rows: useSelector(selectDirectoryRows),
     totalCount: tradies.length,
-    visibleCount: useSelector(state => selectVisibleTradies(state).length),
+    visibleCount: useSelector(selectVisibleCount),
     query: useSelector(selectQuery),
     sortOrder: useSelector(selectSortOrder),
     setQuery: query => dispatch(setQuery(query)),

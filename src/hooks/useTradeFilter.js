@@ -5,7 +5,7 @@ import {
 } from '~redux/reducers/directorySlice';
 import {
   selectFilterTrades,
-  selectVisibleTradies,
+  selectVisibleCount,
 } from '~redux/selectors/directory';
 import {toggleItem} from '~utils/toggleItem';
 
@@ -16,7 +16,7 @@ const useTradeFilter = () => {
   return {
     selectedIds,
     selectedTrades: useSelector(selectFilterTrades),
-    matchCount: useSelector(state => selectVisibleTradies(state).length),
+    matchCount: useSelector(selectVisibleCount),
     toggleTrade: trade =>
       dispatch(setTradeFilter(toggleItem(selectedIds, trade.id))),
     clearTrades: () => dispatch(setTradeFilter([])),

@@ -59,6 +59,8 @@ export const selectVisibleTradies = createSelector(
   filterByTrades,
 );
 
+export const selectVisibleCount = state => selectVisibleTradies(state).length;
+
 export const selectFilterTrades = createSelector(
   [selectTradesWithUnassigned, selectTradeFilter],
   (trades, tradeFilter) =>
@@ -81,7 +83,11 @@ export const selectDirectoryRows = createSelector(
 );
 
 export const selectSearchExcerpt = (state, tradie) => {
+  const query = selectQuery(state);
+  if (query === '') {
+    return null;
+  }
   const trades = selectTradesLookup(state)(tradie);
   const jobs = selectJobsLookup(state)(tradie);
-  return findSearchExcerpt({tradie, trades, jobs}, selectQuery(state));
+  return findSearchExcerpt({tradie, trades, jobs}, query);
 };
